@@ -1,0 +1,22 @@
+import { generatePhone } from '../../demo/seedOwner';
+import { clickControl, openPreview, waitForText, type SceneContext } from '../scene';
+
+export default async function captureSignIn(context: SceneContext): Promise<void> {
+  const { page, t, capture } = context;
+  await openPreview(context);
+  await waitForText(context, t('auth.tagline'));
+  await capture('phone');
+
+  await page.getByLabel(t('auth.phoneLabel')).fill('91234 567801');
+  await clickControl(context, t('auth.sendCode'));
+  await waitForText(context, t('errors.phoneTooLong'));
+  await capture('phone-invalid');
+
+  await page.getByLabel(t('auth.phoneLabel')).fill(generatePhone());
+  await clickControl(context, t('auth.sendCode'));
+  await page.getByLabel(t('common.codeLabel')).fill('000000');
+  await waitForText(context, t('errors.codeIncorrect', { remainingAttempts: 4 }));
+  await capture('code-incorrect');
+  await page.getByLabel(t('common.codeLabel')).fill('417');
+  await capture('code');
+}

@@ -1,0 +1,26 @@
+import type { TagCategory } from '../tags/tag';
+
+export type CallOutcome = 'answered' | 'missed' | 'rolled_over' | 'blocked';
+
+/** `owners/{ownerId}/callRecords/{id}`, created once, when the call has ended. */
+export interface CallRecord<Time = number> {
+  sessionId: string;
+  tagId: string;
+  tagLabel: string;
+  tagCategory: TagCategory;
+  callerId: string;
+  maskedCaller: string;
+  startedAt: Time;
+  durationSec: number;
+  outcome: CallOutcome;
+  rolledToContactId: string | null;
+  rolledToContactName: string | null;
+}
+
+/** `owners/{ownerId}/callers/{id}`. */
+export interface Caller<Time = number> {
+  numberHash: string;
+  maskedDisplay: string;
+  blocked: boolean;
+  createdAt: Time;
+}

@@ -1,0 +1,26 @@
+/** Subcollections of `owners/{ownerId}`. */
+export type OwnerCollectionName =
+  | 'tags'
+  | 'scanEvents'
+  | 'callers'
+  | 'callRecords'
+  | 'emergencyContacts'
+  | 'vaultDocs'
+  | 'vaultChunks';
+
+export type RootCollectionName =
+  | 'owners'
+  | 'ownerPhones'
+  | 'phoneIndex'
+  | 'accountDeletions'
+  | 'tagCodes'
+  | 'stickerStock'
+  | 'proxySessions'
+  | 'activeCalls'
+  | 'alertDeliveries'
+  | 'oneTimeCodes'
+  | 'vaultUnlocks'
+  | 'rateLimits'
+  | 'products'
+  | 'orders'
+  | 'payments';

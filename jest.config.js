@@ -1,0 +1,33 @@
+const TRANSFORMED_APP_PACKAGES =
+  '@?react-native[^/]*|@react-navigation|firebase|@firebase|uuid|p-timeout';
+
+module.exports = {
+  // Screen tests share the dev console's clock and faults, so test files run one at a time.
+  maxWorkers: 1,
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      setupFiles: ['<rootDir>/test/support/setUpNodeTests.ts'],
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/test/sip/'],
+      transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      transformIgnorePatterns: ['node_modules/(?!p-timeout/)'],
+      moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    },
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/test/**/*.test.tsx'],
+      testEnvironment: '<rootDir>/test/support/app/AppEnvironment.js',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/app/setUpAppTests.ts'],
+      transform: {
+        '\\.(m?js|tsx?)$': 'babel-jest',
+        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+      },
+      transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_APP_PACKAGES})/)`],
+    },
+  ],
+};

@@ -1,0 +1,52 @@
+import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  OwnerContext,
+  OwnerScopeContext,
+  useDependencies,
+  useOwnerScope,
+  useSessionStore,
+} from '@/hooks/useAppContext';
+import { useLiveList } from '@/hooks/useLiveList';
+import { endAuthSession } from '@/services/firebase/authentication';
+import { getOwnerSource } from '@/services/firebase/ownerRepository';
+
+const SERVER_TIMEOUT_MS = 3000;
+
+/** The owner document's listener also tells the app's language, reachability and account deletion. */
+function OwnerDocumentProvider({ children }: PropsWithChildren): ReactElement {
+  const scope = useOwnerScope();
+  const store = useSessionStore();
+  const { items, isLive } = useLiveList(getOwnerSource);
+  const owner = items[0] ?? null;
+  const language = owner?.language;
+  const isAccountDeleted = isLive && owner === null;
+
+  useEffect(() => {
+    if (isLive) return store.setState({ isServerReachable: true });
+    const timer = setTimeout(() => store.setState({ isServerReachable: false }), SERVER_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isLive, store]);
+
+  useEffect(() => {
+    if (language) store.setState({ language });
+  }, [language, store]);
+
+  useEffect(() => {
+    if (isAccountDeleted) endAuthSession(scope).catch(scope.device.crashReporter.report);
+  }, [isAccountDeleted, scope]);
+
+  return <OwnerContext value={owner}>{children}</OwnerContext>;
+}
+
+export function OwnerProvider({
+  ownerId,
+  children,
+}: PropsWithChildren<{ ownerId: string }>): ReactElement {
+  const dependencies = useDependencies();
+  const scope = useMemo(() => ({ ...dependencies, ownerId }), [dependencies, ownerId]);
+  return (
+    <OwnerScopeContext value={scope}>
+      <OwnerDocumentProvider>{children}</OwnerDocumentProvider>
+    </OwnerScopeContext>
+  );
+}

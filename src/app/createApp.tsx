@@ -1,0 +1,54 @@
+import { useEffect, useMemo, type ComponentType, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DependencyContext, SessionContext, useLanguage } from '@/hooks/useAppContext';
+import { createI18n } from '@/locales/createI18n';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import type { AppDependencies } from '@/services/dependencies';
+import { createSessionStore, synchronizeSession } from '@/stores/sessionStore';
+import { createTheme } from '@/theme/theme';
+import { ErrorBoundary } from './ErrorBoundary';
+
+function ThemedApp(): ReactElement {
+  const isDark = useColorScheme() === 'dark';
+  const language = useLanguage();
+  const theme = useMemo(() => createTheme(isDark, language), [isDark, language]);
+  return (
+    <PaperProvider theme={theme}>
+      <StatusBar barStyle="light-content" backgroundColor={theme.colors.header} />
+      <ErrorBoundary>
+        <RootNavigator />
+      </ErrorBoundary>
+    </PaperProvider>
+  );
+}
+
+export function createApp(dependencies: AppDependencies): ComponentType {
+  const sessionStore = createSessionStore(dependencies);
+  const i18n = createI18n(sessionStore.getState().language);
+  sessionStore.subscribe(({ language }) => {
+    if (language !== i18n.language) void i18n.changeLanguage(language);
+  });
+
+  return function App(): ReactElement {
+    useEffect(() => synchronizeSession(dependencies, sessionStore), []);
+    return (
+      <DependencyContext value={dependencies}>
+        <SessionContext value={sessionStore}>
+          <I18nextProvider i18n={i18n}>
+            <GestureHandlerRootView style={styles.root}>
+              <SafeAreaProvider>
+                <ThemedApp />
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </I18nextProvider>
+        </SessionContext>
+      </DependencyContext>
+    );
+  };
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

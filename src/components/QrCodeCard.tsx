@@ -1,0 +1,51 @@
+import { SCAN_PROMPT } from '@dastak/domain/tags/tag';
+import { buildScanUrl, formatTagCode } from '@dastak/domain/tags/tagCode';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { useDependencies, useLanguage } from '@/hooks/useAppContext';
+import { RADIUS, SPACING, useAppTheme } from '@/theme/theme';
+import { AppText } from './AppText';
+import { MAX_BAR_FONT_SCALE } from './ScreenHeader';
+
+const QR_SIZE = 174;
+/** Four modules of a 29-module code, the smallest that a scan URL needs. */
+const QUIET_ZONE_SIZE = 24;
+
+/** The tag as it is printed: black on white within the brand's yellow, in both themes. */
+export function QrCodeCard({ tagCode }: { tagCode: string }): ReactElement {
+  const { t } = useTranslation();
+  const { config } = useDependencies();
+  const language = useLanguage();
+  return (
+    <View style={[styles.card, { backgroundColor: useAppTheme().colors.brand }]}>
+      <AppText variant="titleMedium" color="onBrand" isCentered>
+        {SCAN_PROMPT[language]}
+      </AppText>
+      <View
+        accessible
+        role="img"
+        aria-label={t('tags.qrCodeLabel', { code: formatTagCode(tagCode) })}
+        style={styles.quietZone}
+      >
+        <QRCode value={buildScanUrl(config.PUBLIC_BASE_URL, tagCode)} size={QR_SIZE} ecl="M" />
+      </View>
+      <AppText
+        selectable
+        variant="headlineMedium"
+        color="onBrand"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.code}
+      >
+        {formatTagCode(tagCode)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', padding: SPACING.md, gap: SPACING.sm, borderRadius: RADIUS.card },
+  quietZone: { padding: QUIET_ZONE_SIZE, borderRadius: RADIUS.control, backgroundColor: 'white' },
+  code: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }), letterSpacing: 2 },
+});

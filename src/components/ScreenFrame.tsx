@@ -1,0 +1,90 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOffline } from '@/hooks/useAppContext';
+import { SPACING, useAppTheme } from '@/theme/theme';
+import { InlineNotice } from './InlineNotice';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { SessionNotice } from './SessionNotice';
+
+interface ScreenBodyProps extends PropsWithChildren {
+  /** The main action, which stays above the keyboard. */
+  footer?: ReactNode;
+  /** A tab bar below the screen already clears the home indicator. */
+  hasTabBar?: boolean;
+}
+
+/** Everything of a screen but its header: safe areas, keyboard avoidance, notice and footer. */
+export function ScreenBody({ footer, hasTabBar, children }: ScreenBodyProps): ReactElement {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const safeAreaStyle = {
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <View style={[styles.fill, safeAreaStyle, { backgroundColor: colors.background }]}>
+      {/* Android draws edge to edge and does not resize the window, so both platforms need padding. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>{children}</View>
+        <SessionNotice />
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+interface ScreenFrameProps extends ScreenHeaderProps, PropsWithChildren {
+  footer?: ReactNode;
+  /** What the Offline banner says is unavailable on this screen. */
+  offlineHint?: string;
+}
+
+export function ScreenFrame({
+  footer,
+  offlineHint,
+  children,
+  ...headerProps
+}: ScreenFrameProps): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  return (
+    <ScreenBody footer={footer} hasTabBar={headerProps.tabIcon !== undefined}>
+      <ScreenHeader {...headerProps} />
+      {isOffline && (
+        <InlineNotice
+          isStrip
+          tone="warning"
+          icon="cloud-off-outline"
+          title={t('common.offline')}
+          text={offlineHint ?? t('common.offlineHint')}
+        />
+      )}
+      {children}
+    </ScreenBody>
+  );
+}
+
+/** A screen's scrolling content. A form has wider padding and gaps. */
+export function ScrollContent({
+  isForm,
+  children,
+}: PropsWithChildren<{ isForm?: boolean }>): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, isForm && styles.form]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  footer: { padding: SPACING.md, paddingTop: SPACING.sm, gap: SPACING.sm },
+  content: { flexGrow: 1, padding: SPACING.md, gap: SPACING.md },
+  form: { padding: SPACING.lg, gap: SPACING.lg },
+});

@@ -1,0 +1,4 @@
+/** Counts up to `maxCount`. */
+export function useUnreadAlertCount(_maxCount: number): number {
+  return 0;
+}

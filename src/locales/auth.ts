@@ -1,0 +1,28 @@
+import { defineTexts } from './defineTexts';
+
+export const authTexts = defineTexts({
+  en: {
+    headline: 'Be reachable.\nKeep your number.',
+    tagline: 'One Dastak tag on your car, bag, pet or door.',
+    phoneLabel: 'Mobile number',
+    phoneHint: 'We will text you a 6-digit code.',
+    promise: 'No ads. We never sell your data or show your number.',
+    privacyLink: 'How we keep your data',
+    sendCode: 'Send code',
+    codeTitle: 'Enter your code',
+    codeSentTo: 'We sent it by SMS to',
+    signIn: 'Sign in',
+  },
+  hi: {
+    headline: 'लोग आप तक पहुँचें,\nनंबर छिपा रहे।',
+    tagline: 'गाड़ी, बैग, पालतू या दरवाज़े पर बस एक Dastak टैग।',
+    phoneLabel: 'मोबाइल नंबर',
+    phoneHint: 'हम SMS से 6 अंकों का कोड भेजेंगे।',
+    promise: 'कोई विज्ञापन नहीं। हम न आपका डेटा बेचते हैं, न नंबर दिखाते हैं।',
+    privacyLink: 'हम आपका डेटा कैसे रखते हैं',
+    sendCode: 'कोड भेजें',
+    codeTitle: 'कोड डालें',
+    codeSentTo: 'हमने इस नंबर पर SMS भेजा है',
+    signIn: 'साइन इन करें',
+  },
+});

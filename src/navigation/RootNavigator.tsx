@@ -1,0 +1,76 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { OwnerProvider } from '@/app/OwnerProvider';
+import { BrandMark } from '@/components/BrandMark';
+import { useSession } from '@/hooks/useAppContext';
+import { accountScreens } from '@/screens/account/routes';
+import { authScreens } from '@/screens/auth/routes';
+import { callScreens } from '@/screens/calls/routes';
+import { contactScreens } from '@/screens/contacts/routes';
+import { settingScreens } from '@/screens/settings/routes';
+import { shopScreens } from '@/screens/shop/routes';
+import { stickerScreens } from '@/screens/stickers/routes';
+import { tagScreens } from '@/screens/tags/routes';
+import { vaultScreens } from '@/screens/vault/routes';
+import { useAppTheme } from '@/theme/theme';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const ownerScreens = {
+  Tabs: TabNavigator,
+  ...tagScreens,
+  ...stickerScreens,
+  ...callScreens,
+  ...contactScreens,
+  ...vaultScreens,
+  ...shopScreens,
+  ...accountScreens,
+  ...settingScreens,
+};
+
+/** The first of `screens` is the initial route. `ScreenMap` has checked each screen's props. */
+function ScreenStack({ screens }: { screens: Record<string, unknown> }): ReactElement {
+  const { colors, dark } = useAppTheme();
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <NavigationContainer
+      theme={{
+        ...DefaultTheme,
+        dark,
+        colors: { ...DefaultTheme.colors, background: colors.background },
+      }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        {Object.entries(screens).map(([name, screen]) => (
+          <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const { colors } = useAppTheme();
+  const ownerId = useSession((state) => state.ownerId);
+  if (ownerId === undefined) {
+    return (
+      <View style={[styles.launch, { backgroundColor: colors.header }]}>
+        <BrandMark size={96} />
+      </View>
+    );
+  }
+  if (ownerId === null) return <ScreenStack screens={authScreens} />;
+  return (
+    <OwnerProvider key={ownerId} ownerId={ownerId}>
+      <ScreenStack screens={ownerScreens} />
+    </OwnerProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  launch: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,3 @@
+export function AlertCoordinator(): null {
+  return null;
+}

@@ -1,0 +1,126 @@
+import { requestCodeContract } from '@dastak/domain/auth/contracts';
+import { getOtherLanguage, LANGUAGE_NAMES } from '@dastak/domain/language';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { BrandMark } from '@/components/BrandMark';
+import { Panel } from '@/components/Card';
+import { FormPhoneField } from '@/components/FormTextField';
+import { AppIcon } from '@/components/AppIcon';
+import { PressableArea } from '@/components/PressableArea';
+import { ScreenBody } from '@/components/ScreenFrame';
+import { HeaderButton, MAX_BAR_FONT_SCALE } from '@/components/ScreenHeader';
+import { useAction } from '@/hooks/useAction';
+import { useDependencies, useLanguage, useSessionStore } from '@/hooks/useAppContext';
+import type { ScreenProps } from '@/navigation/routes';
+import { callFunction } from '@/services/firebase/callFunction';
+import { ICON_SIZE, SPACING, useAppTheme } from '@/theme/theme';
+
+function SignInHero(): ReactElement {
+  const { t } = useTranslation();
+  const store = useSessionStore();
+  const otherLanguage = getOtherLanguage(useLanguage());
+  return (
+    <View style={[styles.hero, { backgroundColor: useAppTheme().colors.header }]}>
+      <View testID="screen-header" style={styles.brandLine}>
+        <BrandMark size={52} />
+        <AppText
+          variant="headlineSmall"
+          color="onHeader"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.fill}
+        >
+          {t('common.appName')}
+        </AppText>
+        <HeaderButton
+          label={LANGUAGE_NAMES[otherLanguage]}
+          onPress={() => store.setState({ language: otherLanguage })}
+        />
+      </View>
+      <AppText role="heading" variant="headlineLarge" color="onHeader">
+        {t('auth.headline')}
+      </AppText>
+      <AppText color="onHeader">{t('auth.tagline')}</AppText>
+    </View>
+  );
+}
+
+function PrivacyPromise(): ReactElement {
+  const { t } = useTranslation();
+  const { config, device } = useDependencies();
+  const language = useLanguage();
+  const opening = useAction(() =>
+    device.links.open(`${config.PUBLIC_BASE_URL}/showPrivacyPage?lang=${language}`),
+  );
+  return (
+    <PressableArea role="link" onPress={opening.start}>
+      <Panel style={styles.promise}>
+        <AppIcon name="shield-lock-outline" size={ICON_SIZE.tile} />
+        <View style={styles.fill}>
+          <AppText variant="bodyMedium" color="onSurfaceVariant">
+            {t('auth.promise')}
+          </AppText>
+          <AppText variant="labelLarge" color="primary" style={styles.link}>
+            {t('auth.privacyLink')}
+          </AppText>
+        </View>
+      </Panel>
+    </PressableArea>
+  );
+}
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { top } = useSafeAreaInsets();
+  const dependencies = useDependencies();
+  const language = useLanguage();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(requestCodeContract.input.pick({ phone: true })),
+    defaultValues: { phone: '' },
+  });
+  const sending = useAction(
+    handleSubmit(async ({ phone }) => {
+      await callFunction(dependencies, requestCodeContract, { phone, language });
+      navigation.navigate('SignInCode', { phone });
+    }),
+  );
+
+  return (
+    <ScreenBody
+      footer={
+        <ActionButton label={t('auth.sendCode')} isBusy={sending.isBusy} onPress={sending.start} />
+      }
+    >
+      <View style={{ height: top, backgroundColor: colors.header }} />
+      <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
+        <SignInHero />
+        <View style={styles.form}>
+          <FormPhoneField
+            control={control}
+            name="phone"
+            label={t('auth.phoneLabel')}
+            hint={t('auth.phoneHint')}
+            returnKeyType="done"
+            onSubmitEditing={() => sending.start()}
+          />
+          <PrivacyPromise />
+        </View>
+      </ScrollView>
+    </ScreenBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hero: { padding: SPACING.lg, gap: SPACING.sm },
+  brandLine: { flexDirection: 'row', alignItems: 'center', gap: 12, marginBottom: SPACING.md },
+  form: { padding: SPACING.lg, gap: SPACING.lg },
+  promise: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  link: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,5 @@
+import type { ScreenMap } from '@/navigation/routes';
+
+export type CallRoutes = { BlockedCallers: undefined };
+
+export const callScreens: ScreenMap<CallRoutes> = { BlockedCallers: () => null };

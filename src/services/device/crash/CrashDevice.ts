@@ -1,0 +1,7 @@
+export interface CrashReporter {
+  report: (error: unknown) => void;
+}
+
+export interface CrashDevice {
+  crashReporter: CrashReporter;
+}

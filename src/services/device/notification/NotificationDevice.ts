@@ -1,0 +1,1 @@
+export type NotificationDevice = object;

@@ -1,0 +1,5 @@
+import type { NotificationDevice } from './NotificationDevice';
+
+export function createNativeNotificationDevice(): NotificationDevice {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { StickerDevice } from './StickerDevice';
+
+export function createNativeStickerDevice(): StickerDevice {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { VaultDevice } from './VaultDevice';
+
+export function createNativeVaultDevice(): VaultDevice {
+  return {};
+}

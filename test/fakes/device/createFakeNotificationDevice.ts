@@ -1,0 +1,5 @@
+import type { NotificationDevice } from '@/services/device/notification/NotificationDevice';
+
+export function createFakeNotificationDevice(): NotificationDevice {
+  return {};
+}

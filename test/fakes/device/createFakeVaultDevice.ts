@@ -1,0 +1,5 @@
+import type { VaultDevice } from '@/services/device/vault/VaultDevice';
+
+export function createFakeVaultDevice(): VaultDevice {
+  return {};
+}

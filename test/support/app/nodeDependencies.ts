@@ -1,0 +1,3 @@
+import { createDevelopmentDependencies } from '../../../dev/functions/createDevelopmentDependencies';
+
+export const dependencies = createDevelopmentDependencies();
