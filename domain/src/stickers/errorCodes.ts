@@ -1,1 +1,7 @@
-export type StickerErrorCode = never;
+export type StickerErrorCode =
+  | 'stickerUnknown'
+  | 'stickerInUse'
+  | 'stickerAlreadyLinked'
+  | 'stickerRetired'
+  | 'stickerNotReleased'
+  | 'stickerReserved';

@@ -1,6 +1,10 @@
 import type { GetDependencies } from '../dependencies';
-import type { FunctionMap } from '../platform/defineFunctions';
+import { defineCallable, type FunctionMap } from '../platform/defineFunctions';
 
-export function createStickerFunctions(_getDependencies: GetDependencies): FunctionMap {
-  return {};
+export function createStickerFunctions(getDependencies: GetDependencies): FunctionMap {
+  return {
+    checkSticker: defineCallable(getDependencies, () => import('./checkSticker')),
+    claimSticker: defineCallable(getDependencies, () => import('./claimSticker')),
+    renderTagSheet: defineCallable(getDependencies, () => import('./renderTagSheet')),
+  };
 }
