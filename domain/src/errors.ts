@@ -8,6 +8,7 @@ export type CommonErrorCode =
   | 'unknown'
   | 'offline'
   | 'timeout'
+  | 'writePending'
   | 'invalidInput'
   | 'unauthenticated'
   | 'notFound'

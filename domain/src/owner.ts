@@ -1,6 +1,9 @@
 import type { Language } from './language';
+import { createOptionalLineSchema } from './text';
 
-export const MAX_DISPLAY_NAME_LENGTH = 40;
+const MAX_DISPLAY_NAME_LENGTH = 40;
+
+export const displayNameSchema = createOptionalLineSchema(MAX_DISPLAY_NAME_LENGTH);
 
 /**
  * `owners/{ownerId}`. In every entity, `Time` is a Firestore `Timestamp` on the server and epoch

@@ -4,7 +4,7 @@ import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { DependencyContext, SessionContext, useLanguage } from '@/hooks/useAppContext';
+import { DependencyContext, SessionContext } from '@/hooks/useAppContext';
 import { createI18n } from '@/locales/createI18n';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { AppDependencies } from '@/services/dependencies';
@@ -14,8 +14,7 @@ import { ErrorBoundary } from './ErrorBoundary';
 
 function ThemedApp(): ReactElement {
   const isDark = useColorScheme() === 'dark';
-  const language = useLanguage();
-  const theme = useMemo(() => createTheme(isDark, language), [isDark, language]);
+  const theme = useMemo(() => createTheme(isDark), [isDark]);
   return (
     <PaperProvider theme={theme}>
       <StatusBar barStyle="light-content" backgroundColor={theme.colors.header} />

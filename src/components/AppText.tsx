@@ -1,7 +1,11 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import type { TextProps } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useAppTheme, type ColorRole, type TextVariant } from '@/theme/theme';
+
+const DEVANAGARI = /[\u0900-\u097f]/;
+/** Devanagari marks are clipped below this ratio of line height to font size. */
+const MIN_DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -17,13 +21,21 @@ export function AppText({
   children,
   ...props
 }: AppTextProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors, fonts } = useAppTheme();
+  const { fontSize, lineHeight } = fonts[variant];
+  // The text decides, not the app's language: a label or message can be in either script.
+  const hasDevanagari = Children.toArray(children).some(
+    (child) => typeof child === 'string' && DEVANAGARI.test(child),
+  );
   return (
     <Text
       {...props}
       variant={variant}
       style={[
         { color: colors[color], flexShrink: 1 },
+        hasDevanagari && {
+          lineHeight: Math.max(lineHeight, fontSize * MIN_DEVANAGARI_LINE_HEIGHT_RATIO),
+        },
         isCentered && { textAlign: 'center' },
         style,
       ]}

@@ -1,5 +1,8 @@
 import { baseUrlSchema } from '@dastak/domain/tags/tagCode';
 import { z } from 'zod';
+import { version } from '../../package.json';
+
+export const APP_VERSION = version;
 
 const appConfigSchema = z.object({
   FIREBASE_API_KEY: z.string().min(1),

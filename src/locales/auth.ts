@@ -3,7 +3,7 @@ import { defineTexts } from './defineTexts';
 export const authTexts = defineTexts({
   en: {
     headline: 'Be reachable.\nKeep your number.',
-    tagline: 'One Dastak tag on your car, bag, pet or door.',
+    tagline: 'One tag on your car, bag, pet or door lets anyone message or call you.',
     phoneLabel: 'Mobile number',
     phoneHint: 'We will text you a 6-digit code.',
     promise: 'No ads. We never sell your data or show your number.',
@@ -15,7 +15,7 @@ export const authTexts = defineTexts({
   },
   hi: {
     headline: 'लोग आप तक पहुँचें,\nनंबर छिपा रहे।',
-    tagline: 'गाड़ी, बैग, पालतू या दरवाज़े पर बस एक Dastak टैग।',
+    tagline: 'गाड़ी, बैग, पालतू या दरवाज़े पर एक टैग, और कोई भी संदेश या कॉल कर सके।',
     phoneLabel: 'मोबाइल नंबर',
     phoneHint: 'हम SMS से 6 अंकों का कोड भेजेंगे।',
     promise: 'कोई विज्ञापन नहीं। हम न आपका डेटा बेचते हैं, न नंबर दिखाते हैं।',

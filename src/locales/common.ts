@@ -71,6 +71,8 @@ export const commonErrorTexts: ErrorTexts<CommonErrorCode> = {
     unknown: 'Something went wrong. Please try again.',
     offline: 'You are offline. Connect to the internet and try again.',
     timeout: 'We could not reach Dastak. Check your internet and try again.',
+    writePending:
+      'This change is not saved yet. It will be when the internet is back, if the app stays open.',
     invalidInput: 'Please check what you entered.',
     unauthenticated: 'Please sign in again.',
     notFound: 'This no longer exists.',
@@ -95,6 +97,7 @@ export const commonErrorTexts: ErrorTexts<CommonErrorCode> = {
     unknown: 'कुछ गड़बड़ हो गई। फिर कोशिश करें।',
     offline: 'आप ऑफ़लाइन हैं। इंटरनेट चालू करके फिर कोशिश करें।',
     timeout: 'Dastak से संपर्क नहीं हो पाया। इंटरनेट देखकर फिर कोशिश करें।',
+    writePending: 'यह बदलाव अभी सेव नहीं हुआ। ऐप खुला रहा, तो इंटरनेट आते ही सेव हो जाएगा।',
     invalidInput: 'आपने जो भरा है, उसे एक बार जाँच लें।',
     unauthenticated: 'कृपया फिर से साइन इन करें।',
     notFound: 'यह अब मौजूद नहीं है।',

@@ -1,4 +1,3 @@
-import type { Language } from '@dastak/domain/language';
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '@dastak/domain/palette';
 import {
   MD3DarkTheme,
@@ -26,9 +25,6 @@ const TYPE_SCALE = {
   labelSmall: [14, 20, '400'],
 } as const;
 
-/** Devanagari marks are clipped below this ratio of line height to font size. */
-const MIN_HINDI_LINE_HEIGHT_RATIO = 1.5;
-
 export type TextVariant = keyof typeof TYPE_SCALE;
 export type ColorRole = keyof Palette;
 export type AppTheme = MD3Theme & { colors: Palette };
@@ -44,8 +40,7 @@ export const TONE_ROLES: Record<Tone, { text: ColorRole; container: ColorRole }>
   neutral: { text: 'onSurfaceVariant', container: 'surfaceVariant' },
 };
 
-function createFonts(language: Language): MD3Theme['fonts'] {
-  const minRatio = language === 'hi' ? MIN_HINDI_LINE_HEIGHT_RATIO : 1;
+function createFonts(): MD3Theme['fonts'] {
   const { fontFamily } = MD3LightTheme.fonts.bodyLarge;
   const variants = Object.entries(TYPE_SCALE).map(
     ([variant, [fontSize, lineHeight, fontWeight]]) =>
@@ -56,19 +51,19 @@ function createFonts(language: Language): MD3Theme['fonts'] {
           fontSize,
           fontWeight,
           letterSpacing: 0,
-          lineHeight: Math.max(lineHeight, fontSize * minRatio),
+          lineHeight,
         },
       ] as const,
   );
   return configureFonts({ config: Object.fromEntries(variants) });
 }
 
-export function createTheme(isDark: boolean, language: Language): AppTheme {
+export function createTheme(isDark: boolean): AppTheme {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
   return {
     ...baseTheme,
-    fonts: createFonts(language),
+    fonts: createFonts(),
     colors: {
       ...baseTheme.colors,
       ...palette,

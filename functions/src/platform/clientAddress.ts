@@ -2,8 +2,6 @@ import type { IncomingMessage } from 'node:http';
 import ipaddr from 'ipaddr.js';
 import type { Dependencies } from '../dependencies';
 
-const IPV6_PREFIX_PART_COUNT = 4;
-
 /**
  * The client's address for rate limiting; an IPv6 address counts as its /64. The entry is counted
  * from the right of `X-Forwarded-For`, because the client controls the entries on the left.
@@ -17,6 +15,6 @@ export function getClientAddress(
   if (!ipaddr.isValid(entry)) return 'unknown';
   const address = ipaddr.process(entry);
   return address instanceof ipaddr.IPv6
-    ? `${address.parts.slice(0, IPV6_PREFIX_PART_COUNT).join(':')}/64`
+    ? `${ipaddr.IPv6.networkAddressFromCIDR(`${entry}/64`).toString()}/64`
     : address.toString();
 }

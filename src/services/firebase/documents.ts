@@ -92,9 +92,12 @@ export function createDocumentSource<Data>(
   };
 }
 
-/** The SDK leaves a write pending while the server is unreachable; this rejects with `timeout`. */
+/** The SDK leaves a write pending while the server is unreachable; this rejects with `writePending`. */
 export function awaitWrite(write: Promise<void>): Promise<void> {
-  return pTimeout(write, { milliseconds: WRITE_TIMEOUT_MS, message: new DomainError('timeout') });
+  return pTimeout(write, {
+    milliseconds: WRITE_TIMEOUT_MS,
+    message: new DomainError('writePending'),
+  });
 }
 
 export function updateOwnerItem(
