@@ -17,7 +17,7 @@ export interface CallRecord<Time = number> {
   rolledToContactName: string | null;
 }
 
-/** `owners/{ownerId}/callers/{id}`. */
+/** `owners/{ownerId}/callers/{id}`, created with the first call record. Its id is `numberHash`. */
 export interface Caller<Time = number> {
   numberHash: string;
   maskedDisplay: string;

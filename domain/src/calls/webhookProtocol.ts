@@ -47,6 +47,7 @@ export const callWebhookRequestSchema = z.discriminatedUnion('event', [
   endedEventSchema,
 ]);
 export type CallWebhookRequest = z.infer<typeof callWebhookRequestSchema>;
+export type RouteRequest = z.infer<typeof routeRequestSchema>;
 
 /** The response to a `route` request. The response to any other event is `{}`. */
 export type CallInstruction =

@@ -1,0 +1,48 @@
+import type { Caller } from '@dastak/domain/calls/callRecord';
+import type { ProxySession } from '@dastak/domain/calls/proxySession';
+import type { Destination } from '@dastak/domain/calls/routing';
+import type { DocumentReference, Timestamp } from 'firebase-admin/firestore';
+import { getOwnerPhoneReference, getOwnerReference } from '../auth/owners';
+import { getContactCollection, listContacts } from '../contacts/emergencyContacts';
+import { getOwnerCollection, type Database } from '../platform/firestore';
+import { getTagCollection } from '../tags/tags';
+
+export function getCallerReference(
+  database: Database,
+  { ownerId, callerId }: Pick<ProxySession, 'ownerId' | 'callerId'>,
+): DocumentReference<Caller<Timestamp>> {
+  return getOwnerCollection<Caller<Timestamp>>(database, ownerId, 'callers').doc(callerId);
+}
+
+/** Undefined from the moment that the owner document is deleted, whatever else still exists. */
+export async function findOwnerPhone(
+  database: Database,
+  ownerId: string,
+): Promise<string | undefined> {
+  const [owner, ownerPhone] = await Promise.all([
+    getOwnerReference(database, ownerId).get(),
+    getOwnerPhoneReference(database, ownerId).get(),
+  ]);
+  return owner.exists ? ownerPhone.data()?.phone : undefined;
+}
+
+/** Undefined when the session's tag or account is deleted. */
+export async function findDestination(
+  database: Database,
+  session: ProxySession,
+): Promise<Destination | undefined> {
+  const [ownerPhone, tagSnapshot, callerSnapshot, contactsSnapshot] = await Promise.all([
+    findOwnerPhone(database, session.ownerId),
+    getTagCollection(database, session.ownerId).doc(session.tagId).get(),
+    getCallerReference(database, session).get(),
+    getContactCollection(database, session.ownerId).get(),
+  ]);
+  const tag = tagSnapshot.data();
+  if (ownerPhone === undefined || !tag) return undefined;
+  return {
+    tag,
+    ownerPhone,
+    contacts: listContacts(contactsSnapshot),
+    isCallerBlocked: callerSnapshot.data()?.blocked ?? false,
+  };
+}
