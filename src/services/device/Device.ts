@@ -36,7 +36,10 @@ interface CoreDevice {
   /** `open` rejects when no installed app handles the URL. */
   links: { open: (url: string) => Promise<void>; openAppSettings: () => Promise<void> };
   /** `shareFile` opens the system share sheet, and also resolves when the owner cancels it. */
-  sharing: { shareFile: (file: SharedFile) => Promise<void> };
+  sharing: {
+    shareFile: (file: SharedFile) => Promise<void>;
+    clearSharedFiles: () => Promise<void>;
+  };
 }
 
 /** Every capability that needs native code. An entry point supplies it. */

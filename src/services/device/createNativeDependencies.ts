@@ -10,7 +10,7 @@ import { createNativeCrashDevice } from './crash/createNativeCrashDevice';
 import type { Device } from './Device';
 import { keychainStorage } from './keychainStorage';
 import { createNativeNotificationDevice } from './notification/createNativeNotificationDevice';
-import { shareFile } from './shareFile';
+import { clearSharedFiles, shareFile } from './shareFile';
 import { createNativeStickerDevice } from './sticker/createNativeStickerDevice';
 import { createNativeVaultDevice } from './vault/createNativeVaultDevice';
 
@@ -34,7 +34,7 @@ export function createNativeDependencies(): Device {
     playHaptic: (kind) => trigger(HAPTIC_TYPES[kind]),
     copyText: (text) => Clipboard.setString(text),
     links: { open: (url) => Linking.openURL(url), openAppSettings: () => Linking.openSettings() },
-    sharing: { shareFile },
+    sharing: { clearSharedFiles, shareFile },
     ...createNativeCrashDevice(),
     ...createNativeNotificationDevice(),
     ...createNativeStickerDevice(),

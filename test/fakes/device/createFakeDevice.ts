@@ -66,7 +66,10 @@ export function createFakeDevice(language: Language = 'en'): FakeDevice {
       open: (url) => Promise.resolve(void openedUrls.push(url)),
       openAppSettings: () => Promise.resolve(void openedUrls.push('app-settings:')),
     },
-    sharing: { shareFile: (file) => Promise.resolve(void sharedFiles.push(file)) },
+    sharing: {
+      shareFile: (file) => Promise.resolve(void sharedFiles.push(file)),
+      clearSharedFiles: () => Promise.resolve(void sharedFiles.splice(0)),
+    },
     ...createFakeCrashDevice(),
     ...createFakeNotificationDevice(),
     ...createFakeStickerDevice(),
