@@ -1,4 +1,7 @@
+import { getUnreadAlertSource } from '@/services/firebase/alertRepository';
+import { useLiveList } from './useLiveList';
+
 /** Counts up to `maxCount`. */
-export function useUnreadAlertCount(_maxCount: number): number {
-  return 0;
+export function useUnreadAlertCount(maxCount: number): number {
+  return useLiveList(getUnreadAlertSource, maxCount).items.length;
 }
