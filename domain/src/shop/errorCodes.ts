@@ -1,1 +1,9 @@
-export type ShopErrorCode = never;
+export type ShopErrorCode =
+  | 'pinInvalid'
+  | 'quantityInvalid'
+  | 'productUnavailable'
+  | 'priceChanged'
+  | 'cashLimitExceeded'
+  | 'cashNeedsPin'
+  | 'orderNotCancellable'
+  | 'orderNotPayable';

@@ -1,6 +1,11 @@
 import type { GetDependencies } from '../dependencies';
-import type { FunctionMap } from '../platform/defineFunctions';
+import { defineCallable, type FunctionMap } from '../platform/defineFunctions';
 
-export function createOrderFunctions(_getDependencies: GetDependencies): FunctionMap {
-  return {};
+export function createOrderFunctions(getDependencies: GetDependencies): FunctionMap {
+  return {
+    placeOrder: defineCallable(getDependencies, () => import('./placeOrder')),
+    createPaymentLink: defineCallable(getDependencies, () => import('./createPaymentLink')),
+    reportPayment: defineCallable(getDependencies, () => import('./reportPayment')),
+    cancelOrder: defineCallable(getDependencies, () => import('./cancelOrder')),
+  };
 }
