@@ -20,6 +20,7 @@ export type RootCollectionName =
   | 'alertDeliveries'
   | 'oneTimeCodes'
   | 'vaultUnlocks'
+  | 'vaultFileCleanups'
   | 'rateLimits'
   | 'products'
   | 'orders'
