@@ -1,6 +1,85 @@
 import type { AccountErrorCode } from '@dastak/domain/account/errorCodes';
 import { defineTexts, type ErrorTexts } from './defineTexts';
 
-export const accountTexts = defineTexts({ en: {}, hi: {} });
+export const accountTexts = defineTexts({
+  en: {
+    title: 'Your data',
+    offlineHint: 'Downloading and deleting need the internet.',
+    keptTitle: 'What we keep for you',
+    countsUnavailable: 'We could not count your data just now.',
+    whoCanSee: 'Who can see it',
+    howLong: 'How long it stays',
+    download: 'Download my data',
+    clearHistory: 'Clear scan and call history',
+    clearHistoryHint: 'Blocked callers stay blocked',
+    clearTitle: 'Clear scan and call history?',
+    clearBody:
+      'All scans, messages and calls are erased for good. Your tags keep working, and blocked callers stay blocked.',
+    clear: 'Clear history',
+    cleared: 'Your history is cleared.',
+    recipientsTitle: 'Who receives what',
+    questionsTitle: 'Questions or complaints',
+    privacyPage: 'Read the full privacy notice',
+    grievanceContact: 'Write to our grievance officer',
+    contactCopied: 'No email app opened, so we copied the address.',
+    deleteAccount: 'Delete my account',
+    deleteTitle: 'Delete account',
+    irreversibleTitle: 'This cannot be undone',
+    irreversibleBody:
+      'Your tags stop working at once. Your stickers and printed eTags can never be used again, even by you.',
+    erasedTitle: 'Erased within minutes',
+    erasedAccount: 'Your number and settings',
+    unfinishedOrders: 'Orders still open: {{orderCount}}',
+    unfinishedOrdersBody:
+      'An unpaid order is cancelled unless it has been shipped. Any other is still delivered or refunded, and we keep its address only until then. You will not be able to track it.',
+    viewOrders: 'See my orders',
+    retainedOrders: 'Finished orders stay in our accounts as amounts, without your name or address.',
+    downloadFirst: 'Download my data first',
+    sendCode: 'Send code to confirm',
+    codeSentTo: 'To confirm that it is you, we sent a code by SMS to',
+    deleted: 'Your account is deleted.',
+    crashTitle: 'Something went wrong',
+    crashBody: 'Your tags are still working and your data is safe.',
+  },
+  hi: {
+    title: 'आपका डेटा',
+    offlineHint: 'डाउनलोड करने और मिटाने के लिए इंटरनेट चाहिए।',
+    keptTitle: 'हम आपके लिए क्या रखते हैं',
+    countsUnavailable: 'अभी आपके डेटा की गिनती नहीं हो पाई।',
+    whoCanSee: 'कौन देख सकता है',
+    howLong: 'कब तक रहता है',
+    download: 'मेरा डेटा डाउनलोड करें',
+    clearHistory: 'स्कैन और कॉल की हिस्ट्री मिटाएँ',
+    clearHistoryHint: 'ब्लॉक किए नंबर ब्लॉक ही रहेंगे',
+    clearTitle: 'स्कैन और कॉल की हिस्ट्री मिटाएँ?',
+    clearBody:
+      'सारे स्कैन, संदेश और कॉल हमेशा के लिए मिट जाएँगे। आपके टैग चलते रहेंगे और ब्लॉक किए नंबर ब्लॉक ही रहेंगे।',
+    clear: 'हिस्ट्री मिटाएँ',
+    cleared: 'आपकी हिस्ट्री मिट गई।',
+    recipientsTitle: 'किसे क्या मिलता है',
+    questionsTitle: 'सवाल या शिकायत',
+    privacyPage: 'प्राइवेसी की पूरी जानकारी पढ़ें',
+    grievanceContact: 'शिकायत अधिकारी को लिखें',
+    contactCopied: 'कोई ईमेल ऐप नहीं खुला, इसलिए हमने पता कॉपी कर दिया है।',
+    deleteAccount: 'मेरा खाता मिटाएँ',
+    deleteTitle: 'खाता मिटाएँ',
+    irreversibleTitle: 'यह वापस नहीं हो सकता',
+    irreversibleBody:
+      'आपके टैग तुरंत बंद हो जाएँगे। आपके स्टिकर और छपे हुए eTag फिर कभी नहीं चलेंगे, आपके लिए भी नहीं।',
+    erasedTitle: 'कुछ ही मिनटों में मिट जाएगा',
+    erasedAccount: 'आपका नंबर और सेटिंग',
+    unfinishedOrders: 'अधूरे ऑर्डर: {{orderCount}}',
+    unfinishedOrdersBody:
+      'जिस ऑर्डर का पेमेंट नहीं हुआ और जो अभी भेजा नहीं गया, वह कैंसल हो जाएगा। बाकी की डिलीवरी या रिफ़ंड होगा, और पता सिर्फ़ तब तक रखा जाएगा। आप उन्हें ट्रैक नहीं कर पाएँगे।',
+    viewOrders: 'मेरे ऑर्डर देखें',
+    retainedOrders: 'पूरे हो चुके ऑर्डर की सिर्फ़ रकम हमारे हिसाब में रहती है, आपका नाम या पता नहीं।',
+    downloadFirst: 'पहले डेटा डाउनलोड करें',
+    sendCode: 'पक्का करने का कोड भेजें',
+    codeSentTo: 'यह आप ही हैं, यह पक्का करने के लिए हमने इस नंबर पर SMS से कोड भेजा है',
+    deleted: 'आपका खाता मिट गया है।',
+    crashTitle: 'कुछ गड़बड़ हो गई',
+    crashBody: 'आपके टैग अब भी चल रहे हैं और आपका डेटा सुरक्षित है।',
+  },
+});
 
 export const accountErrorTexts: ErrorTexts<AccountErrorCode> = { en: {}, hi: {} };

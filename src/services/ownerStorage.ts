@@ -13,13 +13,17 @@ export async function readOwnerValue<Value>(scope: OwnerScope, key: string): Pro
   return text === null ? null : (JSON.parse(text) as Value);
 }
 
+export function isSignedIn({ firebase, ownerId }: OwnerScope): boolean {
+  return firebase.auth.currentUser?.uid === ownerId;
+}
+
 /** Ignores a write that arrives after the owner's sign-out. */
 export async function writeOwnerValue(
   scope: OwnerScope,
   key: string,
   value: unknown,
 ): Promise<void> {
-  if (scope.firebase.auth.currentUser?.uid !== scope.ownerId) return;
+  if (!isSignedIn(scope)) return;
   await scope.device.storage.setItem(getStorageKey(scope, key), JSON.stringify(value));
 }
 

@@ -16,6 +16,8 @@ export interface Notice {
 export interface SessionState {
   /** Undefined until the stored session has been read; null when signed out. */
   ownerId: string | null | undefined;
+  /** True if the session began on the sign-in screen, false if it was restored at launch. */
+  hasJustSignedIn: boolean;
   language: Language;
   hasNetwork: boolean;
   /** False when Firestore has not answered for 3 seconds. */
@@ -25,9 +27,13 @@ export interface SessionState {
 
 export type SessionStore = StoreApi<SessionState>;
 
+/** It removes the notice, which can name the previous owner's tag or caller. */
+const SIGNED_OUT_STATE: Partial<SessionState> = { ownerId: null, hasJustSignedIn: false, isServerReachable: true, notice: null };
+
 export function createSessionStore({ device }: AppDependencies): SessionStore {
   return createStore<SessionState>(() => ({
     ownerId: undefined,
+    hasJustSignedIn: false,
     language: device.getPreferredLanguage(),
     hasNetwork: true,
     isServerReachable: true,
@@ -47,11 +53,20 @@ async function restoreSession({ device }: AppDependencies, store: SessionStore):
   }));
 }
 
-async function saveOwnerId(dependencies: AppDependencies, ownerId: string | null): Promise<void> {
-  const { storage } = dependencies.device;
-  if (ownerId !== null) return storage.setItem(OWNER_ID_KEY, ownerId);
-  await storage.removeMany([OWNER_ID_KEY]);
-  await clearOwnerValues(dependencies);
+async function clearOwnerData(dependencies: AppDependencies): Promise<void> {
+  const { storage, sharing } = dependencies.device;
+  await Promise.all([
+    storage.removeMany([OWNER_ID_KEY]),
+    clearOwnerValues(dependencies),
+    sharing.clearSharedFiles(),
+  ]);
+}
+
+/** A launch without a session also reports null, which completes an interrupted sign-out. */
+function saveOwnerId(dependencies: AppDependencies, ownerId: string | null): Promise<void> {
+  return ownerId === null
+    ? clearOwnerData(dependencies)
+    : dependencies.device.storage.setItem(OWNER_ID_KEY, ownerId);
 }
 
 /** Keeps `store` in step with the device and the sign-in state. Returns the function that stops it. */
@@ -61,7 +76,9 @@ export function synchronizeSession(dependencies: AppDependencies, store: Session
   const unsubscribers = [
     network.subscribe((hasNetwork) => store.setState({ hasNetwork })),
     subscribeToOwnerId(dependencies, (ownerId) => {
-      store.setState(ownerId === null ? { ownerId, isServerReachable: true } : { ownerId });
+      store.setState((state) =>
+        ownerId === null ? SIGNED_OUT_STATE : { ownerId, hasJustSignedIn: state.ownerId === null },
+      );
       saveOwnerId(dependencies, ownerId).catch(crashReporter.report);
     }),
     store.subscribe(({ language }, previous) => {

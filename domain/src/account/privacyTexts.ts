@@ -28,8 +28,8 @@ export const RETENTION_TEXTS: Record<Retention, LocalizedText> = {
     hi: 'जब तक आप इसे या अपना खाता नहीं मिटाते',
   },
   shortLived: {
-    en: 'Erased automatically, normally within 3 days',
-    hi: 'अपने आप मिट जाता है, आम तौर पर 3 दिन में',
+    en: 'Erased automatically, normally within 4 days',
+    hi: 'अपने आप मिट जाता है, आम तौर पर 4 दिन में',
   },
   deletionPeriod: {
     en: 'About an hour after your account is deleted',

@@ -1,8 +1,16 @@
 import type { ScreenMap } from '@/navigation/routes';
+import { DeleteAccountCodeScreen } from './DeleteAccountCodeScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { YourDataScreen } from './YourDataScreen';
 
-export type AccountRoutes = { YourData: undefined; DeleteAccount: undefined };
+export type AccountRoutes = {
+  YourData: undefined;
+  DeleteAccount: undefined;
+  DeleteAccountCode: undefined;
+};
 
 export const accountScreens: ScreenMap<AccountRoutes> = {
-  YourData: () => null,
-  DeleteAccount: () => null,
+  YourData: YourDataScreen,
+  DeleteAccount: DeleteAccountScreen,
+  DeleteAccountCode: DeleteAccountCodeScreen,
 };

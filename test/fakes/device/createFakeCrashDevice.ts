@@ -1,6 +1,8 @@
 import type { CrashDevice } from '@/services/device/crash/CrashDevice';
+import { createCrashReporter, type CrashReport } from '@/services/device/crash/createCrashReporter';
 
-export function createFakeCrashDevice(): CrashDevice & { crashReports: unknown[] } {
-  const crashReports: unknown[] = [];
-  return { crashReports, crashReporter: { report: (error) => void crashReports.push(error) } };
+/** `crashReports` holds what the native module would receive. */
+export function createFakeCrashDevice(): CrashDevice & { crashReports: CrashReport[] } {
+  const crashReports: CrashReport[] = [];
+  return { crashReports, crashReporter: createCrashReporter((report) => crashReports.push(report)) };
 }

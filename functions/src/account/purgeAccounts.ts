@@ -1,0 +1,80 @@
+import { filterCollections } from '@dastak/domain/account/inventory';
+import { HOUR_MS } from '@dastak/domain/durations';
+import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
+import type { Dependencies } from '../dependencies';
+import { releaseOwnerOrders } from '../orders/ownerOrders';
+import { getCollection } from '../platform/firestore';
+import { getDeletionCollection } from './accountDeletions';
+import { deleteDocuments, queryOwnerDocuments, updateDocuments } from './ownerDocuments';
+
+/** An unused custom token can recreate the Auth user for this long, the longest of any late write. */
+export const LATE_WRITE_PERIOD_MS = HOUR_MS;
+
+const DELETED_COLLECTIONS = filterCollections(
+  ({ ownerLink, retention }) =>
+    ownerLink !== 'none' && ['account', 'ownerControlled', 'shortLived'].includes(retention),
+);
+
+async function deleteAuthUser({ auth }: Dependencies, ownerId: string): Promise<void> {
+  try {
+    await auth.deleteUser(ownerId);
+  } catch (error) {
+    if ((error as { code?: unknown }).code !== 'auth/user-not-found') throw error;
+  }
+}
+
+/** A retired code without an owner can never be linked again. */
+function retireTagCodes(dependencies: Dependencies, ownerId: string): Promise<void> {
+  return updateDocuments(dependencies, queryOwnerDocuments(dependencies, ownerId, 'tagCodes'), {
+    state: 'retired',
+    ownerId: null,
+    tagId: FieldValue.delete(),
+  });
+}
+
+/** `releaseOwnerOrders` clears `buyerId`. */
+function clearStickerClaims(dependencies: Dependencies, ownerId: string): Promise<void> {
+  const stock = getCollection<DocumentData>(dependencies, 'stickerStock');
+  return updateDocuments(dependencies, stock.where('claimedBy', '==', ownerId), { claimedBy: null });
+}
+
+async function deleteOwnerDocuments(dependencies: Dependencies, ownerId: string): Promise<void> {
+  for (const name of DELETED_COLLECTIONS)
+    await deleteDocuments(dependencies, queryOwnerDocuments(dependencies, ownerId, name));
+}
+
+/** Each step queries what remains, so a purge that stopped at any point can simply run again. */
+const PURGE_STEPS = [
+  deleteAuthUser,
+  retireTagCodes,
+  clearStickerClaims,
+  deleteOwnerDocuments,
+  releaseOwnerOrders,
+];
+
+/** Removes what a closed account left. Returns false after a failure, which it logs. */
+export async function purgeAccount(dependencies: Dependencies, ownerId: string): Promise<boolean> {
+  try {
+    for (const runStep of PURGE_STEPS) await runStep(dependencies, ownerId);
+    return true;
+  } catch (error) {
+    dependencies.logger.error('Account purge failed; the next scheduled run repeats it', {
+      ownerId,
+      error,
+    });
+    return false;
+  }
+}
+
+/**
+ * Purges every recorded account again, which resumes a failed purge and removes late writes. The
+ * record is deleted by the first successful purge that starts after `LATE_WRITE_PERIOD_MS`.
+ */
+export async function resumeAccountDeletions(dependencies: Dependencies): Promise<void> {
+  const deletions = await getDeletionCollection(dependencies).orderBy('requestedAt').get();
+  for (const deletion of deletions.docs) {
+    const ageMs = dependencies.clock.now() - deletion.data().requestedAt.toMillis();
+    const isPurged = await purgeAccount(dependencies, deletion.id);
+    if (isPurged && ageMs > LATE_WRITE_PERIOD_MS) await deletion.ref.delete();
+  }
+}

@@ -1,0 +1,56 @@
+import {
+  deleteAccountContract,
+  requestDeletionCodeContract,
+} from '@dastak/domain/account/contracts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { OneTimeCodeField } from '@/components/OneTimeCodeField';
+import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
+import { useOwner, useOwnerScope, useShowNotice } from '@/hooks/useAppContext';
+import { useCodeEntry } from '@/hooks/useCodeEntry';
+import { endAuthSession } from '@/services/firebase/authentication';
+import { callFunction } from '@/services/firebase/callFunction';
+
+export function DeleteAccountCodeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const scope = useOwnerScope();
+  const owner = useOwner();
+  const showNotice = useShowNotice();
+  const entry = useCodeEntry({
+    async verifyCode(code) {
+      await callFunction(scope, deleteAccountContract, { code });
+      await endAuthSession(scope);
+      showNotice({ tone: 'success', text: t('account.deleted') });
+    },
+    resendCode: () => callFunction(scope, requestDeletionCodeContract, {}),
+    // SMS autofill alone must not delete an account.
+    submitsAutomatically: false,
+  });
+
+  return (
+    <ScreenFrame
+      title={t('account.deleteTitle')}
+      offlineHint={t('account.offlineHint')}
+      footer={
+        <ActionButton
+          variant="destructive"
+          icon="delete-outline"
+          label={t('account.deleteAccount')}
+          isBusy={entry.isVerifying}
+          onPress={entry.submit}
+        />
+      }
+    >
+      <ScrollContent isForm>
+        <View>
+          <AppText color="onSurfaceVariant">{t('account.codeSentTo')}</AppText>
+          <AppText variant="headlineSmall">{owner?.maskedPhone}</AppText>
+        </View>
+        <OneTimeCodeField entry={entry} />
+      </ScrollContent>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppIcon, type IconName } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
+import { Panel } from '@/components/Card';
+import { ICON_SIZE, SPACING, TONE_ROLES, type Tone } from '@/theme/theme';
+
+interface StatementPanelProps {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  body: string;
+}
+
+/** The statement that a screen opens with. */
+export function StatementPanel({ tone, icon, title, body }: StatementPanelProps): ReactElement {
+  return (
+    <Panel tone={tone}>
+      <View style={styles.heading}>
+        <AppIcon name={icon} color={TONE_ROLES[tone].text} size={ICON_SIZE.tile} />
+        <AppText role="heading" variant="titleLarge">
+          {title}
+        </AppText>
+      </View>
+      <AppText variant="bodyMedium" color="onSurfaceVariant">
+        {body}
+      </AppText>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});
