@@ -33,7 +33,8 @@ export const accountTexts = defineTexts({
     unfinishedOrdersBody:
       'An unpaid order is cancelled unless it has been shipped. Any other is still delivered or refunded, and we keep its address only until then. You will not be able to track it.',
     viewOrders: 'See my orders',
-    retainedOrders: 'Finished orders stay in our accounts as amounts, without your name or address.',
+    retainedOrders:
+      'Finished orders stay in our accounts as amounts, without your name or address.',
     downloadFirst: 'Download my data first',
     sendCode: 'Send code to confirm',
     codeSentTo: 'To confirm that it is you, we sent a code by SMS to',

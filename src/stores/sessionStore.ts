@@ -28,7 +28,12 @@ export interface SessionState {
 export type SessionStore = StoreApi<SessionState>;
 
 /** It removes the notice, which can name the previous owner's tag or caller. */
-const SIGNED_OUT_STATE: Partial<SessionState> = { ownerId: null, hasJustSignedIn: false, isServerReachable: true, notice: null };
+const SIGNED_OUT_STATE: Partial<SessionState> = {
+  ownerId: null,
+  hasJustSignedIn: false,
+  isServerReachable: true,
+  notice: null,
+};
 
 export function createSessionStore({ device }: AppDependencies): SessionStore {
   return createStore<SessionState>(() => ({

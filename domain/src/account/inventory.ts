@@ -12,8 +12,8 @@ export type Retention =
   | 'ownerControlled'
   /** Every document has a `deleteAt` field with a TTL policy. */
   | 'shortLived'
-  /** Removed by the last pass of account deletion. */
-  | 'deletionPeriod'
+  /** A record of unfinished work, which the scheduled function that finishes the work deletes. */
+  | 'pendingWork'
   /** The documents outlive the account, without their personal data. */
   | 'anonymized'
   | 'permanent';
@@ -85,7 +85,8 @@ export const DATA_INVENTORY: Record<CollectionName, CollectionPolicy> = {
   vaultUnlocks: SHORT_LIVED_OWNER_STATE,
   oneTimeCodes: { reader: 'serverOnly', retention: 'shortLived', ownerLink: 'none' },
   rateLimits: { reader: 'serverOnly', retention: 'shortLived', ownerLink: 'none' },
-  accountDeletions: { reader: 'serverOnly', retention: 'deletionPeriod', ownerLink: 'documentId' },
+  vaultFileCleanups: { reader: 'serverOnly', retention: 'pendingWork', ownerLink: 'ownerIdField' },
+  accountDeletions: { reader: 'serverOnly', retention: 'pendingWork', ownerLink: 'documentId' },
   products: { reader: 'everyOwner', retention: 'permanent', ownerLink: 'none' },
 };
 

@@ -31,9 +31,9 @@ export const RETENTION_TEXTS: Record<Retention, LocalizedText> = {
     en: 'Erased automatically, normally within 4 days',
     hi: 'अपने आप मिट जाता है, आम तौर पर 4 दिन में',
   },
-  deletionPeriod: {
-    en: 'About an hour after your account is deleted',
-    hi: 'खाता मिटने के करीब एक घंटे बाद तक',
+  pendingWork: {
+    en: 'Until the work is done, normally within 2 hours',
+    hi: 'काम पूरा होने तक, आम तौर पर 2 घंटे में',
   },
   anonymized: {
     en: 'Stays after your account is deleted, without your details',
@@ -187,6 +187,13 @@ export const COLLECTION_TEXTS: Record<CollectionName, Statement> = {
       hi: 'नंबर या इंटरनेट पते के गुप्त रूप पर रखी गिनती, ताकि स्पैम और तुक्के रुकें।',
     },
   },
+  vaultFileCleanups: {
+    title: { en: 'Unfinished uploads', hi: 'अधूरे अपलोड' },
+    body: {
+      en: 'Which file is being added or deleted, so that no piece of it is left behind.',
+      hi: 'कौन-सी फ़ाइल जुड़ या मिट रही है, ताकि उसका कोई टुकड़ा पीछे न छूटे।',
+    },
+  },
   accountDeletions: {
     title: { en: 'Deletion requests', hi: 'खाता मिटाने के अनुरोध' },
     body: {
@@ -235,6 +242,13 @@ export const RECIPIENT_TEXTS = {
     body: {
       en: 'When the app fails, Google Crashlytics gets the error and your phone’s model, with numbers removed.',
       hi: 'ऐप में गड़बड़ होने पर Google Crashlytics को गड़बड़ी और फ़ोन का मॉडल जाता है, नंबर हटाकर।',
+    },
+  },
+  scanner: {
+    title: { en: 'Sticker scanner on Android', hi: 'Android पर स्टिकर स्कैनर' },
+    body: {
+      en: 'It uses Google ML Kit, which sends Google your phone’s model and how the scanner performed. Never the picture or the code.',
+      hi: 'यह Google ML Kit से चलता है, जो Google को फ़ोन का मॉडल और स्कैनर के कामकाज के आँकड़े भेजता है। फ़ोटो या कोड कभी नहीं।',
     },
   },
   hosting: {

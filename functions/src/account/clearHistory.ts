@@ -3,7 +3,12 @@ import type { CollectionName } from '@dastak/domain/account/inventory';
 import { Timestamp, type Query } from 'firebase-admin/firestore';
 import { createOwnerHandler } from '../platform/callableHandlers';
 import { tryWrite } from '../platform/firestore';
-import { deleteDocuments, drainQuery, queryOwnerDocuments, updateDocuments } from './ownerDocuments';
+import {
+  deleteDocuments,
+  drainQuery,
+  queryOwnerDocuments,
+  updateDocuments,
+} from './ownerDocuments';
 
 export default createOwnerHandler(clearHistoryContract, async (dependencies, { ownerId }) => {
   const requestedAt = Timestamp.fromMillis(dependencies.clock.now());

@@ -10,10 +10,10 @@ import { deleteDocuments, queryOwnerDocuments, updateDocuments } from './ownerDo
 /** An unused custom token can recreate the Auth user for this long, the longest of any late write. */
 export const LATE_WRITE_PERIOD_MS = HOUR_MS;
 
+/** The deletion record is excluded because it must outlive every other document. */
 const DELETED_COLLECTIONS = filterCollections(
-  ({ ownerLink, retention }) =>
-    ownerLink !== 'none' && ['account', 'ownerControlled', 'shortLived'].includes(retention),
-);
+  ({ ownerLink, retention }) => ownerLink !== 'none' && retention !== 'anonymized',
+).filter((name) => name !== 'accountDeletions');
 
 async function deleteAuthUser({ auth }: Dependencies, ownerId: string): Promise<void> {
   try {
@@ -35,7 +35,9 @@ function retireTagCodes(dependencies: Dependencies, ownerId: string): Promise<vo
 /** `releaseOwnerOrders` clears `buyerId`. */
 function clearStickerClaims(dependencies: Dependencies, ownerId: string): Promise<void> {
   const stock = getCollection<DocumentData>(dependencies, 'stickerStock');
-  return updateDocuments(dependencies, stock.where('claimedBy', '==', ownerId), { claimedBy: null });
+  return updateDocuments(dependencies, stock.where('claimedBy', '==', ownerId), {
+    claimedBy: null,
+  });
 }
 
 async function deleteOwnerDocuments(dependencies: Dependencies, ownerId: string): Promise<void> {

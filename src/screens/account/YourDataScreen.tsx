@@ -32,6 +32,7 @@ const RECIPIENT_ICONS: Record<RecipientName, IconName> = {
   carrier: 'phone-outline',
   courier: 'truck-outline',
   crashReports: 'bug-outline',
+  scanner: 'qrcode-scan',
   hosting: 'server-outline',
 };
 
@@ -159,7 +160,13 @@ export function YourDataScreen({ navigation }: ScreenProps<'YourData'>): ReactEl
           body={DATA_PROMISE.body[language]}
         />
         <Section title={t('account.keptTitle')}>
-          {summaries.status === 'failed' && (<InlineNotice tone="warning" text={t('account.countsUnavailable')} action={{ label: t('common.retry'), onPress: summaries.retry }} />)}
+          {summaries.status === 'failed' && (
+            <InlineNotice
+              tone="warning"
+              text={t('account.countsUnavailable')}
+              action={{ label: t('common.retry'), onPress: summaries.retry }}
+            />
+          )}
           <Card>
             {COUNTED_COLLECTIONS.map((name) => (
               <CountRow

@@ -7,8 +7,9 @@ import {
 } from '@dastak/domain/account/contracts';
 import { buildExportFile } from '@dastak/domain/account/exportFile';
 import type { Language } from '@dastak/domain/language';
+import { fromByteArray } from 'base64-js';
 import { format } from 'date-fns/format';
-import { Bytes, orderBy, query } from 'firebase/firestore';
+import { orderBy, query } from 'firebase/firestore';
 import type { OwnerScope } from '../dependencies';
 import { isSignedIn } from '../ownerStorage';
 import { callFunction } from './callFunction';
@@ -85,6 +86,6 @@ export async function shareOwnerData(scope: OwnerScope, language: Language): Pro
   await scope.device.sharing.shareFile({
     fileName: `dastak-data-${format(exportedAt, 'yyyy-MM-dd')}.json`,
     mimeType: 'application/json',
-    base64: Bytes.fromUint8Array(new TextEncoder().encode(text)).toBase64(),
+    base64: fromByteArray(new TextEncoder().encode(text)),
   });
 }

@@ -4,5 +4,8 @@ import { createCrashReporter, type CrashReport } from '@/services/device/crash/c
 /** `crashReports` holds what the native module would receive. */
 export function createFakeCrashDevice(): CrashDevice & { crashReports: CrashReport[] } {
   const crashReports: CrashReport[] = [];
-  return { crashReports, crashReporter: createCrashReporter((report) => crashReports.push(report)) };
+  return {
+    crashReports,
+    crashReporter: createCrashReporter((report) => crashReports.push(report)),
+  };
 }
