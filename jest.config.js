@@ -1,3 +1,6 @@
+// These packages ship ES modules, which Jest cannot load untransformed.
+const TRANSFORMED_NODE_PACKAGES =
+  'p-timeout|@noble|fontkit|brotli|dfa|unicode-properties|unicode-trie|linebreak';
 const TRANSFORMED_APP_PACKAGES =
   '@?react-native[^/]*|@react-navigation|firebase|@firebase|uuid|p-timeout';
 
@@ -12,7 +15,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/sip/'],
       transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-      transformIgnorePatterns: ['node_modules/(?!p-timeout/)'],
+      transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_NODE_PACKAGES})/)`],
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     },
     {
