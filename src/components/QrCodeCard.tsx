@@ -1,3 +1,8 @@
+import {
+  QR_COLORS,
+  QR_ERROR_CORRECTION_LEVEL,
+  QR_MAX_QUIET_ZONE_RATIO,
+} from '@dastak/domain/stickers/tagArtwork';
 import { SCAN_PROMPT } from '@dastak/domain/tags/tag';
 import { buildScanUrl, formatTagCode } from '@dastak/domain/tags/tagCode';
 import type { ReactElement } from 'react';
@@ -10,8 +15,11 @@ import { AppText } from './AppText';
 import { MAX_BAR_FONT_SCALE } from './ScreenHeader';
 
 const QR_SIZE = 174;
-/** Four modules of a 29-module code, the smallest that a scan URL needs. */
-const QUIET_ZONE_SIZE = 24;
+
+export const TAG_CODE_STYLE = {
+  fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+  letterSpacing: 2,
+};
 
 /** The tag as it is printed: black on white within the brand's yellow, in both themes. */
 export function QrCodeCard({ tagCode }: { tagCode: string }): ReactElement {
@@ -29,14 +37,18 @@ export function QrCodeCard({ tagCode }: { tagCode: string }): ReactElement {
         aria-label={t('tags.qrCodeLabel', { code: formatTagCode(tagCode) })}
         style={styles.quietZone}
       >
-        <QRCode value={buildScanUrl(config.PUBLIC_BASE_URL, tagCode)} size={QR_SIZE} ecl="M" />
+        <QRCode
+          value={buildScanUrl(config.PUBLIC_BASE_URL, tagCode)}
+          size={QR_SIZE}
+          ecl={QR_ERROR_CORRECTION_LEVEL}
+        />
       </View>
       <AppText
         selectable
         variant="headlineMedium"
         color="onBrand"
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.code}
+        style={TAG_CODE_STYLE}
       >
         {formatTagCode(tagCode)}
       </AppText>
@@ -46,6 +58,9 @@ export function QrCodeCard({ tagCode }: { tagCode: string }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', padding: SPACING.md, gap: SPACING.sm, borderRadius: RADIUS.card },
-  quietZone: { padding: QUIET_ZONE_SIZE, borderRadius: RADIUS.control, backgroundColor: 'white' },
-  code: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }), letterSpacing: 2 },
+  quietZone: {
+    padding: QR_SIZE * QR_MAX_QUIET_ZONE_RATIO,
+    borderRadius: RADIUS.control,
+    backgroundColor: QR_COLORS.light,
+  },
 });

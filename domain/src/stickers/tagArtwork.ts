@@ -12,6 +12,8 @@ export const TAG_ARTWORK = {
 } as const;
 
 export const QR_QUIET_ZONE_MODULES = 4;
+/** The quiet zone as a fraction of a 29-module code, the smallest that a scan URL needs. */
+export const QR_MAX_QUIET_ZONE_RATIO = QR_QUIET_ZONE_MODULES / 29;
 export const QR_ERROR_CORRECTION_LEVEL = 'M';
 export const QR_COLORS = { dark: '#000000', light: '#FFFFFF' } as const;
 

@@ -1,4 +1,7 @@
 import type { ScreenMap } from '@/navigation/routes';
+import { LinkStickerScreen } from './LinkStickerScreen';
+import { ShareTagScreen } from './ShareTagScreen';
+import { StickerDetailsScreen } from './StickerDetailsScreen';
 
 export type StickerRoutes = {
   LinkSticker: undefined;
@@ -7,7 +10,7 @@ export type StickerRoutes = {
 };
 
 export const stickerScreens: ScreenMap<StickerRoutes> = {
-  LinkSticker: () => null,
-  StickerDetails: () => null,
-  ShareTag: () => null,
+  LinkSticker: LinkStickerScreen,
+  StickerDetails: StickerDetailsScreen,
+  ShareTag: ShareTagScreen,
 };

@@ -1,0 +1,65 @@
+import { buildScanUrl } from '@dastak/domain/tags/tagCode';
+import { FUNCTIONS_URL } from '../../addresses';
+import { seedOwner, seedTag } from '../../demo/seedOwner';
+import { seedSticker } from '../../demo/seedSticker';
+import { clickControl, openPreview, setConnected, waitForText, type SceneContext } from '../scene';
+
+async function presentQrCode({ page }: SceneContext, content: string): Promise<void> {
+  await page.evaluate(`dastakPreview.device.camera.props.onRead(${JSON.stringify(content)})`);
+}
+
+async function captureTyping(context: SceneContext): Promise<void> {
+  const { page, t, dependencies, capture } = context;
+  await page.evaluate(`dastakPreview.device.camera.access = 'blocked'`);
+  await clickControl(context, t('tags.linkSticker'));
+  await waitForText(context, t('stickers.cameraDeniedTitle'));
+  await capture('camera-denied');
+  await clickControl(context, t('common.back'));
+
+  await page.evaluate(`dastakPreview.device.camera.access = 'granted'`);
+  await clickControl(context, t('tags.linkSticker'));
+  await clickControl(context, t('stickers.typeCode'));
+  const otherTag = await seedTag(dependencies, await seedOwner(dependencies));
+  await page.getByLabel(t('stickers.codeLabel')).fill(otherTag.code);
+  await clickControl(context, t('stickers.continue'));
+  await waitForText(context, t('errors.stickerInUse'));
+  await capture('code-in-use');
+}
+
+async function captureScanning(context: SceneContext): Promise<void> {
+  const { page, t, dependencies, capture } = context;
+  await clickControl(context, t('stickers.scanInstead'));
+  await capture('scan');
+  await clickControl(context, t('stickers.torchOn'));
+  await presentQrCode(context, 'upi://pay?pa=shop@bank');
+  await capture('scan-refused');
+
+  // The request is held until the checking state is captured.
+  await page.route(
+    '**/checkSticker',
+    async (route) => {
+      await capture('scan-checking');
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await presentQrCode(context, buildScanUrl(FUNCTIONS_URL, await seedSticker(dependencies)));
+  await waitForText(context, t('stickers.readyToLink'));
+  await page.getByLabel(t('tags.label')).fill('White Swift');
+  await capture('details');
+}
+
+export default async function captureStickers(context: SceneContext): Promise<void> {
+  const { t, language, dependencies, capture } = context;
+  await openPreview(context, await seedOwner(dependencies, { language }));
+  await waitForText(context, t('tags.emptyTitle'));
+  await captureTyping(context);
+  await captureScanning(context);
+
+  await clickControl(context, t('stickers.link'));
+  await clickControl(context, t('tags.share'));
+  await waitForText(context, t('stickers.sharePdf'));
+  await capture('share');
+  await setConnected(context, false);
+  await capture('share-offline');
+}

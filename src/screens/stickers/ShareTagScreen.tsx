@@ -1,0 +1,137 @@
+import { renderTagSheetContract } from '@dastak/domain/stickers/contracts';
+import {
+  computeTagHeight,
+  PRINT_SIZE_NAMES,
+  PRINT_SIZES,
+  PRINT_WIDTHS_MM,
+  type PrintSize,
+} from '@dastak/domain/stickers/tagArtwork';
+import { formatTagCode } from '@dastak/domain/tags/tagCode';
+import pTimeout from 'p-timeout';
+import { useCallback, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type Svg from 'react-native-svg';
+import { ActionButton } from '@/components/ActionButton';
+import { CATEGORY_ICONS, type IconName } from '@/components/AppIcon';
+import { Card, Section } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
+import { EmptyState, PendingListState } from '@/components/ScreenStates';
+import { useAction } from '@/hooks/useAction';
+import { useDependencies, useIsOffline, useLanguage } from '@/hooks/useAppContext';
+import { useLiveList } from '@/hooks/useLiveList';
+import type { ScreenProps } from '@/navigation/routes';
+import type { OwnerScope } from '@/services/dependencies';
+import { callFunction } from '@/services/firebase/callFunction';
+import { getTagSource } from '@/services/firebase/tagRepository';
+import { RADIUS } from '@/theme/theme';
+import { TagImage } from './TagImage';
+
+const EXPORT_TIMEOUT_MS = 10_000;
+
+const SIZE_ICONS: Record<PrintSize, IconName> = {
+  windscreen: CATEGORY_ICONS.car,
+  luggage: CATEGORY_ICONS.luggage,
+  keyring: CATEGORY_ICONS.keys,
+};
+
+/** Returns base64. `toDataURL` reports a failure by never calling back, hence the timeout. */
+function exportPng(svg: Svg | null): Promise<string> {
+  const png = new Promise<string>((resolve) => svg?.toDataURL(resolve));
+  return pTimeout(png, { milliseconds: EXPORT_TIMEOUT_MS });
+}
+
+function PrintSizeList(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return (
+    <Section title={t('stickers.sizesTitle')}>
+      <Card>
+        {PRINT_SIZES.map((size) => (
+          <ListRow
+            key={size}
+            icon={SIZE_ICONS[size]}
+            title={PRINT_SIZE_NAMES[size][language]}
+            subtitle={t('stickers.dimensions', {
+              width: PRINT_WIDTHS_MM[size],
+              height: computeTagHeight(PRINT_WIDTHS_MM[size]),
+            })}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+function ShareTagContent({ tagId, tagCode }: { tagId: string; tagCode: string }): ReactElement {
+  const { t } = useTranslation();
+  const dependencies = useDependencies();
+  const { shareFile } = dependencies.device.sharing;
+  const language = useLanguage();
+  const isOffline = useIsOffline();
+  const svgRef = useRef<Svg>(null);
+
+  const pdfSharing = useAction(async () => {
+    const input = { tagId, language };
+    const { pdfBase64: base64 } = await callFunction(dependencies, renderTagSheetContract, input);
+    await shareFile({ fileName: `Dastak-${tagCode}.pdf`, mimeType: 'application/pdf', base64 });
+  });
+  const pngSharing = useAction(
+    async () => {
+      const base64 = await exportPng(svgRef.current);
+      await shareFile({ fileName: `Dastak-${tagCode}.png`, mimeType: 'image/png', base64 });
+    },
+    { worksOffline: true },
+  );
+
+  return (
+    <ScrollContent>
+      <View
+        accessible
+        role="img"
+        aria-label={t('tags.qrCodeLabel', { code: formatTagCode(tagCode) })}
+        style={styles.preview}
+      >
+        <TagImage ref={svgRef} tagCode={tagCode} />
+      </View>
+      <ActionButton
+        icon="printer-outline"
+        label={t('stickers.sharePdf')}
+        isBusy={pdfSharing.isBusy}
+        isDisabled={isOffline}
+        onPress={pdfSharing.start}
+      />
+      <ActionButton
+        variant="outlined"
+        icon="image-outline"
+        label={t('stickers.shareImage')}
+        isBusy={pngSharing.isBusy}
+        onPress={pngSharing.start}
+      />
+      <PrintSizeList />
+    </ScrollContent>
+  );
+}
+
+export function ShareTagScreen({ route }: ScreenProps<'ShareTag'>): ReactElement {
+  const { t } = useTranslation();
+  const { tagId } = route.params;
+  const tagList = useLiveList(
+    useCallback((scope: OwnerScope) => getTagSource(scope, tagId), [tagId]),
+  );
+  const [tag] = tagList.items;
+  return (
+    <ScreenFrame title={t('tags.share')} offlineHint={t('stickers.printOfflineHint')}>
+      {tag && <ShareTagContent tagId={tagId} tagCode={tag.code} />}
+      {tagList.status !== 'ready' && <PendingListState list={tagList} />}
+      {tagList.status === 'ready' && !tag && (
+        <EmptyState icon="qrcode-remove" title={t('tags.deleted')} body={t('errors.notFound')} />
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { alignSelf: 'center', borderRadius: RADIUS.card, overflow: 'hidden' },
+});

@@ -1,0 +1,34 @@
+import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useDependencies } from '@/hooks/useAppContext';
+import type { CameraAccess } from '@/services/device/sticker/StickerDevice';
+
+interface CameraAccessState {
+  /** Null until the first request is answered. */
+  access: CameraAccess | null;
+  requestAccess: () => void;
+  markUnavailable: () => void;
+}
+
+/** Requests the camera on mount, and detects access that was granted in the system settings. */
+export function useCameraAccess(): CameraAccessState {
+  const { scanner } = useDependencies().device;
+  const [access, setAccess] = useState<CameraAccess | null>(null);
+  const markUnavailable = useCallback(() => setAccess('unavailable'), []);
+  const requestAccess = useCallback(() => {
+    scanner.requestCameraAccess().then(setAccess, markUnavailable);
+  }, [scanner, markUnavailable]);
+
+  useEffect(requestAccess, [requestAccess]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') return;
+      scanner.hasCameraAccess().then((isGranted) => {
+        if (isGranted) setAccess('granted');
+      }, markUnavailable);
+    });
+    return () => subscription.remove();
+  }, [scanner, markUnavailable]);
+
+  return { access, requestAccess, markUnavailable };
+}
