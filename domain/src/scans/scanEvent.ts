@@ -25,10 +25,15 @@ export interface ScanEvent<Time = number> {
   replyKey: ReplyKey | null;
 }
 
-/** The finder's message in `language`, or null for a scan without one. */
+/**
+ * The finder's message in `language`, or null for a scan without one. A finder who types and then
+ * taps a preset sends both; the preset is then the first line.
+ */
 export function getMessageText(
   event: Pick<ScanEvent, 'message' | 'presetKey'>,
   language: Language,
 ): string | null {
-  return event.presetKey === null ? event.message : PRESET_TEXTS[event.presetKey][language];
+  if (event.presetKey === null) return event.message;
+  const presetText = PRESET_TEXTS[event.presetKey][language];
+  return event.message === null ? presetText : `${presetText}\n${event.message}`;
 }

@@ -2,9 +2,10 @@ import { MINUTE_MS } from '@dastak/domain/durations';
 import { DomainError } from '@dastak/domain/errors';
 import {
   FieldValue,
+  type DocumentData,
   type DocumentReference,
   type DocumentSnapshot,
-  type WriteResult,
+  type WriteBatch,
 } from 'firebase-admin/firestore';
 import type { Dependencies } from '../dependencies';
 import { buildExpiry, getCollection, tryWrite, type Expiry } from './firestore';
@@ -28,10 +29,37 @@ function getSlotExpiryMs(slot: DocumentSnapshot<Expiry>): number {
   return slot.data()?.expiresAt.toMillis() ?? 0;
 }
 
-function occupySlot(slot: DocumentSnapshot<Expiry>, expiry: Expiry): Promise<WriteResult> {
+/** Adds a write of `data` to `batch`, which then fails if `slot` changed since it was read. */
+export function occupySlot<Data extends Expiry>(
+  batch: WriteBatch,
+  slot: DocumentSnapshot<Data>,
+  data: Data,
+): WriteBatch {
+  const reference = slot.ref as DocumentReference;
   return slot.updateTime
-    ? slot.ref.update({ ...expiry }, { lastUpdateTime: slot.updateTime })
-    : slot.ref.create(expiry);
+    ? batch.update(reference, data as DocumentData, { lastUpdateTime: slot.updateTime })
+    : batch.create(reference, data);
+}
+
+export function getSlotReferences(
+  dependencies: Dependencies,
+  limit: RateLimit,
+  ...subject: string[]
+): DocumentReference<Expiry>[] {
+  const key = computeKeyedHash(dependencies, limit.name, ...subject);
+  return Array.from({ length: limit.maxCount }, (_, index) =>
+    getCollection<Expiry>(dependencies, 'rateLimits').doc(`${key}-${index}`),
+  );
+}
+
+/** Throws `rateLimited` when every slot is occupied at `nowMs`. */
+export function findFreeSlot(
+  slots: DocumentSnapshot<Expiry>[],
+  nowMs: number,
+): DocumentSnapshot<Expiry> {
+  const freeSlot = slots.find((slot) => getSlotExpiryMs(slot) <= nowMs);
+  if (!freeSlot) throw createRateLimitError(Math.min(...slots.map(getSlotExpiryMs)) - nowMs);
+  return freeSlot;
 }
 
 /**
@@ -44,20 +72,51 @@ export async function acquireSlot(
   limit: RateLimit,
   ...subject: string[]
 ): Promise<DocumentReference<Expiry>> {
-  const now = dependencies.clock.now();
-  const key = computeKeyedHash(dependencies, limit.name, ...subject);
-  const references = Array.from({ length: limit.maxCount }, (_, index) =>
-    getCollection<Expiry>(dependencies, 'rateLimits').doc(`${key}-${index}`),
-  );
-  const slots = (await dependencies.firestore.getAll(...references)) as DocumentSnapshot<Expiry>[];
-
-  for (const slot of slots.filter((candidate) => getSlotExpiryMs(candidate) <= now)) {
-    if (await tryWrite(occupySlot(slot, buildExpiry(now + limit.windowMs)))) return slot.ref;
+  const { firestore, clock } = dependencies;
+  const references = getSlotReferences(dependencies, limit, ...subject);
+  // A failed write means that a concurrent request occupied the slot, so the free slots run out.
+  for (;;) {
+    const slots = (await firestore.getAll(...references)) as DocumentSnapshot<Expiry>[];
+    const nowMs = clock.now();
+    const slot = findFreeSlot(slots, nowMs);
+    const batch = occupySlot(firestore.batch(), slot, buildExpiry(nowMs + limit.windowMs));
+    if (await tryWrite(batch.commit())) return slot.ref;
   }
-  const remainingTimesMs = slots
-    .map((slot) => getSlotExpiryMs(slot) - now)
-    .filter((timeMs) => timeMs > 0);
-  throw createRateLimitError(Math.min(limit.windowMs, ...remainingTimesMs));
+}
+
+/** The counter of one subject in the current fixed window. */
+export interface QuotaWindow {
+  reference: DocumentReference<Quota>;
+  endMs: number;
+  /** The error for a request past the limit. */
+  createError: () => DomainError;
+}
+
+export function getQuotaWindow(
+  dependencies: Dependencies,
+  limit: RateLimit,
+  ...subject: string[]
+): QuotaWindow {
+  const nowMs = dependencies.clock.now();
+  const endMs = (Math.floor(nowMs / limit.windowMs) + 1) * limit.windowMs;
+  const key = computeKeyedHash(dependencies, limit.name, String(endMs), ...subject);
+  return {
+    reference: getCollection<Quota>(dependencies, 'rateLimits').doc(key),
+    endMs,
+    createError: () => createRateLimitError(endMs - nowMs),
+  };
+}
+
+export function getQuotaCount(snapshot: DocumentSnapshot<Quota>): number {
+  return snapshot.data()?.count ?? 0;
+}
+
+export function incrementQuota(batch: WriteBatch, { reference, endMs }: QuotaWindow): WriteBatch {
+  return batch.set(
+    reference,
+    { count: FieldValue.increment(1), ...buildExpiry(endMs) },
+    { merge: true },
+  );
 }
 
 /**
@@ -69,15 +128,7 @@ export async function consumeQuota(
   limit: RateLimit,
   ...subject: string[]
 ): Promise<void> {
-  const now = dependencies.clock.now();
-  const windowEndMs = (Math.floor(now / limit.windowMs) + 1) * limit.windowMs;
-  const key = computeKeyedHash(dependencies, limit.name, String(windowEndMs), ...subject);
-  const reference = getCollection<Quota>(dependencies, 'rateLimits').doc(key);
-
-  await reference.set(
-    { count: FieldValue.increment(1), ...buildExpiry(windowEndMs) },
-    { merge: true },
-  );
-  const count = (await reference.get()).data()?.count ?? 0;
-  if (count > limit.maxCount) throw createRateLimitError(windowEndMs - now);
+  const quota = getQuotaWindow(dependencies, limit, ...subject);
+  await incrementQuota(dependencies.firestore.batch(), quota).commit();
+  if (getQuotaCount(await quota.reference.get()) > limit.maxCount) throw quota.createError();
 }
