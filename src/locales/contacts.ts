@@ -1,3 +1,62 @@
 import { defineTexts } from './defineTexts';
 
-export const contactTexts = defineTexts({ en: {}, hi: {} });
+export const contactTexts = defineTexts({
+  en: {
+    title: 'Emergency contacts',
+    emptyTitle: 'No contacts yet',
+    emptyBody:
+      'When you miss a call, we ring up to {{maxCount}} people you trust. The caller never sees their numbers.',
+    ringOrder:
+      'Your phone rings first, for {{ownerRingSec}} seconds. Then each contact rings for {{contactRingSec}} seconds, in this order.',
+    dragHint: 'Hold and drag a contact to change the order.',
+    add: 'Add contact',
+    moveUp: 'Up',
+    moveDown: 'Down',
+    moveContactUp: 'Move {{name}} up',
+    moveContactDown: 'Move {{name}} down',
+    editContact: 'Edit {{name}}',
+    moved: '{{name}} is now number {{priority}}.',
+    name: 'Name',
+    nameHint: 'Only you see this name.',
+    phone: 'Mobile number',
+    noticeHint: 'We will text them that {{sender}} added them as an emergency contact.',
+    added: '{{name}} is added. We sent them a text.',
+    addedWithoutNotice: '{{name}} is added, but our text did not go. Please tell them yourself.',
+    editTitle: 'Edit contact',
+    phoneHint: 'To change the number, remove this contact and add them again.',
+    remove: 'Remove contact',
+    removeTitle: 'Remove {{name}}?',
+    removeBody: 'They will no longer get the calls that you miss.',
+    confirmRemove: 'Remove',
+    removed: '{{name}} is removed.',
+  },
+  hi: {
+    title: 'इमरजेंसी संपर्क',
+    emptyTitle: 'अभी कोई संपर्क नहीं',
+    emptyBody:
+      'आप कॉल न उठा पाएँ, तो हम आपके भरोसे के {{maxCount}} लोगों तक को कॉल लगाते हैं। कॉल करने वाले को उनका नंबर नहीं दिखता।',
+    ringOrder:
+      'पहले {{ownerRingSec}} सेकंड आपका फ़ोन बजेगा। फिर इसी क्रम में हर संपर्क का फ़ोन {{contactRingSec}} सेकंड बजेगा।',
+    dragHint: 'क्रम बदलने के लिए संपर्क को दबाकर खिसकाएँ।',
+    add: 'संपर्क जोड़ें',
+    moveUp: 'ऊपर',
+    moveDown: 'नीचे',
+    moveContactUp: '{{name}} को ऊपर करें',
+    moveContactDown: '{{name}} को नीचे करें',
+    editContact: '{{name}} में बदलाव करें',
+    moved: '{{name}} अब नंबर {{priority}} पर हैं।',
+    name: 'नाम',
+    nameHint: 'यह नाम सिर्फ़ आपको दिखेगा।',
+    phone: 'मोबाइल नंबर',
+    noticeHint: 'हम उन्हें SMS से बताएँगे कि {{sender}} ने उन्हें इमरजेंसी संपर्क बनाया है।',
+    added: '{{name}} को जोड़ दिया और SMS भेज दिया है।',
+    addedWithoutNotice: '{{name}} को जोड़ दिया, पर SMS नहीं जा पाया। उन्हें खुद बता दें।',
+    editTitle: 'संपर्क बदलें',
+    phoneHint: 'नंबर बदलना हो, तो इस संपर्क को हटाकर फिर से जोड़ें।',
+    remove: 'संपर्क हटाएँ',
+    removeTitle: '{{name}} को हटाएँ?',
+    removeBody: 'आपकी छूटी हुई कॉल अब इन्हें नहीं जाएँगी।',
+    confirmRemove: 'हटाएँ',
+    removed: '{{name}} को हटा दिया है।',
+  },
+});

@@ -11,6 +11,7 @@ export interface CallRecord<Time = number> {
   callerId: string;
   maskedCaller: string;
   startedAt: Time;
+  /** 0 when nobody answered, or when the gateway never reported the end of the call. */
   durationSec: number;
   outcome: CallOutcome;
   rolledToContactId: string | null;
@@ -23,4 +24,9 @@ export interface Caller<Time = number> {
   maskedDisplay: string;
   blocked: boolean;
   createdAt: Time;
+}
+
+/** `72` becomes `1:12`. */
+export function formatCallDuration(durationSec: number): string {
+  return `${Math.floor(durationSec / 60)}:${String(durationSec % 60).padStart(2, '0')}`;
 }

@@ -1,6 +1,12 @@
 import type { GetDependencies } from '../dependencies';
-import type { FunctionMap } from '../platform/defineFunctions';
+import { defineCallable, type FunctionMap } from '../platform/defineFunctions';
 
-export function createContactFunctions(_getDependencies: GetDependencies): FunctionMap {
-  return {};
+export function createContactFunctions(getDependencies: GetDependencies): FunctionMap {
+  return {
+    addEmergencyContact: defineCallable(getDependencies, () => import('./addEmergencyContact')),
+    removeEmergencyContact: defineCallable(
+      getDependencies,
+      () => import('./removeEmergencyContact'),
+    ),
+  };
 }

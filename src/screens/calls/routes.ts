@@ -1,5 +1,6 @@
 import type { ScreenMap } from '@/navigation/routes';
+import { BlockedCallersScreen } from './BlockedCallersScreen';
 
 export type CallRoutes = { BlockedCallers: undefined };
 
-export const callScreens: ScreenMap<CallRoutes> = { BlockedCallers: () => null };
+export const callScreens: ScreenMap<CallRoutes> = { BlockedCallers: BlockedCallersScreen };

@@ -1,0 +1,150 @@
+import type { EmergencyContact } from '@dastak/domain/calls/emergencyContact';
+import { formatMobileNumber } from '@dastak/domain/phoneNumber';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useReorderableDrag } from 'react-native-reorderable-list';
+import { AppIcon, type IconName } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { PressableArea } from '@/components/PressableArea';
+import { useIsOffline } from '@/hooks/useAppContext';
+import { useHaptics } from '@/hooks/useHaptics';
+import type { WithId } from '@/services/dependencies';
+import { ICON_SIZE, RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
+
+export const DRAG_DELAY_MS = 250;
+
+interface CardActionProps {
+  icon: IconName;
+  label: string;
+  accessibilityLabel: string;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+function CardAction({
+  icon,
+  label,
+  accessibilityLabel,
+  isDisabled,
+  onPress,
+}: CardActionProps): ReactElement {
+  const color = isDisabled ? 'outline' : 'primary';
+  return (
+    <PressableArea
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.action}
+    >
+      <AppIcon name={icon} color={color} />
+      <AppText variant={isDisabled ? 'bodyMedium' : 'labelLarge'} color={color}>
+        {label}
+      </AppText>
+    </PressableArea>
+  );
+}
+
+interface ContactCardProps {
+  contact: WithId<EmergencyContact>;
+  index: number;
+  contactCount: number;
+  onMove: (toIndex: number) => void;
+}
+
+export function ContactCard({
+  contact,
+  index,
+  contactCount,
+  onMove,
+}: ContactCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const playHaptic = useHaptics();
+  const startDrag = useReorderableDrag();
+  const { id: contactId, name, phone } = contact;
+  const isDraggable = contactCount > 1 && !isOffline;
+
+  function handleLongPress(): void {
+    playHaptic('tap');
+    startDrag();
+  }
+
+  return (
+    <Card style={[styles.card, { backgroundColor: colors.background }]}>
+      <Pressable
+        delayLongPress={DRAG_DELAY_MS}
+        onLongPress={isDraggable ? handleLongPress : undefined}
+        style={styles.summary}
+      >
+        <View style={[styles.priority, { backgroundColor: colors.primary }]}>
+          <AppText variant="titleLarge" color="onPrimary">
+            {index + 1}
+          </AppText>
+        </View>
+        <View style={styles.texts}>
+          <AppText variant="titleLarge">{name}</AppText>
+          <AppText variant="bodyMedium" color="onSurfaceVariant">
+            {formatMobileNumber(phone)}
+          </AppText>
+        </View>
+        {isDraggable && <AppIcon name="drag" color="outline" size={ICON_SIZE.tile} />}
+      </Pressable>
+      <View style={styles.actions}>
+        {contactCount > 1 && (
+          <>
+            <CardAction
+              icon="arrow-up"
+              label={t('contacts.moveUp')}
+              accessibilityLabel={t('contacts.moveContactUp', { name })}
+              isDisabled={isOffline || index === 0}
+              onPress={() => onMove(index - 1)}
+            />
+            <CardAction
+              icon="arrow-down"
+              label={t('contacts.moveDown')}
+              accessibilityLabel={t('contacts.moveContactDown', { name })}
+              isDisabled={isOffline || index === contactCount - 1}
+              onPress={() => onMove(index + 1)}
+            />
+          </>
+        )}
+        <CardAction
+          icon="pencil-outline"
+          label={t('common.edit')}
+          accessibilityLabel={t('contacts.editContact', { name })}
+          isDisabled={isOffline}
+          onPress={() => navigation.navigate('EditContact', { contactId, name, phone })}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // ReorderableList computes drop positions from cell heights, so the spacing is inside the cell.
+  card: { marginBottom: 12 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  priority: {
+    minWidth: 48,
+    minHeight: 48,
+    borderRadius: RADIUS.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  texts: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap' },
+  action: {
+    flexGrow: 1,
+    minHeight: TARGET_SIZE.control,
+    paddingHorizontal: SPACING.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
+});
