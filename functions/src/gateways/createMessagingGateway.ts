@@ -1,6 +1,17 @@
 import type { Settings } from '../settings';
+import { createSmtpSmsGateway } from './createSmtpSmsGateway';
+import { createWhatsAppCloudGateway } from './createWhatsAppCloudGateway';
 import type { MessagingGateway } from './MessagingGateway';
 
-export function createMessagingGateway(_settings: Settings): MessagingGateway {
-  return { sendSms: () => Promise.resolve('permanentFailure') };
+/** Below the timeout of `invokeGateway`, so that an adapter closes a stalled connection first. */
+const DEFAULT_TIMEOUT_MS = 3500;
+
+export function createMessagingGateway(
+  settings: Settings,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+): MessagingGateway {
+  return {
+    ...createSmtpSmsGateway(settings, timeoutMs),
+    ...createWhatsAppCloudGateway(settings, timeoutMs),
+  };
 }
