@@ -1,7 +1,6 @@
 import type { ReplyKey } from '@dastak/domain/scans/presets';
 import type { ScanEvent } from '@dastak/domain/scans/scanEvent';
 import {
-  doc,
   getDocsFromServer,
   limit,
   orderBy,
@@ -13,14 +12,12 @@ import {
 import type { OwnerScope, WithId } from '../dependencies';
 import {
   awaitWrite,
-  createDocumentSource,
   createQuerySource,
   getOwnerCollection,
   updateOwnerItem,
   type ListSource,
 } from './documents';
 
-const LIST_KEY = 'scanEvents';
 const WRITE_BATCH_SIZE = 200;
 
 type AlertSource = ListSource<WithId<ScanEvent>>;
@@ -31,18 +28,13 @@ function getUnreadQuery(scope: OwnerScope): Query {
 
 export function getAlertListSource(scope: OwnerScope): AlertSource {
   return createQuerySource<ScanEvent>(
-    LIST_KEY,
+    'scanEvents',
     query(getOwnerCollection(scope, 'scanEvents'), orderBy('at', 'desc')),
   );
 }
 
 export function getUnreadAlertSource(scope: OwnerScope): AlertSource {
   return createQuerySource<ScanEvent>('unreadScanEvents', getUnreadQuery(scope));
-}
-
-export function getAlertSource(scope: OwnerScope, alertId: string): AlertSource {
-  const reference = doc(getOwnerCollection(scope, 'scanEvents'), alertId);
-  return createDocumentSource<ScanEvent>(reference, LIST_KEY);
 }
 
 export function markAlertRead(scope: OwnerScope, alertId: string): Promise<void> {

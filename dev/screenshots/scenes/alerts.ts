@@ -1,0 +1,82 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@dastak/domain/durations';
+import { REPLY_TEXTS } from '@dastak/domain/scans/presets';
+import type { NotificationPermissionStatus } from '@/services/device/notification/NotificationDevice';
+import { getOwnerReference } from '../../../functions/src/auth/owners';
+import { getTimeBefore, seedOwner, seedScanEvent, seedTag } from '../../demo/seedOwner';
+import { clickControl, openPreview, setConnected, waitForText, type SceneContext } from '../scene';
+
+async function setPermission(
+  { page }: SceneContext,
+  status: NotificationPermissionStatus,
+): Promise<void> {
+  await page.evaluate(
+    `dastakPreview.device.notifications.permissionStore.setState({ status: '${status}' })`,
+  );
+}
+
+export default async function captureAlerts(context: SceneContext): Promise<void> {
+  const { page, t, language, dependencies, capture } = context;
+  const owner = await seedOwner(dependencies, { language });
+  const car = await seedTag(dependencies, owner);
+  const pet = await seedTag(dependencies, owner, { label: 'Bruno', category: 'pet' });
+  const bag = await seedTag(dependencies, owner, {
+    label: 'Blue suitcase with the broken wheel',
+    category: 'luggage',
+  });
+  await openPreview(context, owner);
+  await clickControl(context, t('common.tabs.Alerts'), 'tab');
+  await waitForText(context, t('alerts.emptyTitle'));
+  await capture('empty');
+
+  await setPermission(context, 'undetermined');
+  await waitForText(context, t('alerts.permissionReason'));
+  await capture('permission-request');
+  await clickControl(context, t('alerts.notNow'));
+  await capture('permission-undetermined');
+  await setPermission(context, 'granted');
+
+  const oldAlertId = await seedScanEvent(dependencies, bag, {
+    message: 'Terminal 2, belt 4\nमैंने इसे हेल्प डेस्क पर जमा कर दिया है।',
+    at: getTimeBefore(dependencies, 3 * DAY_MS),
+    lat: 28.56,
+    lng: 77.1,
+    read: true,
+  });
+  await seedScanEvent(dependencies, pet, {
+    message: 'He is with me at the park gate.',
+    at: getTimeBefore(dependencies, DAY_MS),
+    replyKey: 'onMyWay',
+    read: true,
+  });
+  await seedScanEvent(dependencies, car, { at: getTimeBefore(dependencies, HOUR_MS), read: true });
+  await seedScanEvent(dependencies, car, {
+    presetKey: 'lightsOn',
+    at: getTimeBefore(dependencies, 4 * MINUTE_MS),
+    lat: 12.97,
+    lng: 77.59,
+  });
+  await waitForText(context, t('alerts.reply'));
+  await capture('list');
+
+  await setConnected(context, false);
+  await capture('offline');
+  await setConnected(context, true);
+  await clickControl(context, t('alerts.reply'));
+  await capture('reply');
+  await clickControl(context, REPLY_TEXTS.fiveMinutes[language]);
+  await waitForText(context, t('alerts.changeReply'));
+  await capture('replied');
+
+  await setPermission(context, 'denied');
+  await capture('denied');
+  await getOwnerReference(dependencies, owner.ownerId).update({ whatsappOptIn: true });
+  await waitForText(context, t('alerts.openSettings'));
+  await capture('denied-whatsapp');
+  await setPermission(context, 'granted');
+
+  await page.evaluate(
+    `dastakPreview.device.notifications.press({ kind: 'scanEvent', id: '${oldAlertId}' })`,
+  );
+  await waitForText(context, t('alerts.fromNotification'));
+  await capture('from-notification');
+}

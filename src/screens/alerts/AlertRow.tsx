@@ -1,0 +1,139 @@
+import { REPLY_TEXTS } from '@dastak/domain/scans/presets';
+import { getMessageText, type ScanEvent } from '@dastak/domain/scans/scanEvent';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/components/ActionButton';
+import { CATEGORY_ICONS, IconTile } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
+import { PressableArea } from '@/components/PressableArea';
+import { StatusChip } from '@/components/StatusChip';
+import { useAction } from '@/hooks/useAction';
+import { useIsOffline, useLanguage, useOwnerScope } from '@/hooks/useAppContext';
+import { useDateFormats } from '@/hooks/useDateFormats';
+import type { WithId } from '@/services/dependencies';
+import { markAlertRead } from '@/services/firebase/alertRepository';
+import { SPACING, useAppTheme } from '@/theme/theme';
+import { LocationButton } from './LocationButton';
+
+const UNREAD_MARKER_WIDTH = 4;
+
+/** A tap marks it read. */
+function AlertSummary({ alert }: { alert: WithId<ScanEvent> }): ReactElement {
+  const { t } = useTranslation();
+  const scope = useOwnerScope();
+  const language = useLanguage();
+  const time = useDateFormats().formatTime(alert.at);
+  const markingRead = useAction(() => markAlertRead(scope, alert.id));
+  const message = getMessageText(alert, language);
+  const text = message ?? t('tags.scanWithoutMessage');
+  const replyText =
+    alert.replyKey && t('alerts.replied', { reply: REPLY_TEXTS[alert.replyKey][language] });
+  const labelParts = [!alert.read && t('alerts.unread'), alert.tagLabel, text, time, replyText];
+
+  const content = (
+    <>
+      <IconTile name={CATEGORY_ICONS[alert.tagCategory]} />
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <AppText variant={alert.read ? 'bodyLarge' : 'titleMedium'} style={styles.title}>
+            {alert.tagLabel}
+          </AppText>
+          <AppText
+            variant={alert.read ? 'bodyMedium' : 'labelLarge'}
+            color={alert.read ? 'onSurfaceVariant' : 'primary'}
+          >
+            {time}
+          </AppText>
+        </View>
+        {message === null ? (
+          <AppText variant="bodyMedium" color="onSurfaceVariant">
+            {text}
+          </AppText>
+        ) : (
+          <AppText style={!alert.read && styles.unreadMessage}>{message}</AppText>
+        )}
+        {replyText !== null && (
+          <View style={styles.reply}>
+            <StatusChip tone="success" icon="check" label={replyText} />
+          </View>
+        )}
+      </View>
+    </>
+  );
+  const props = { 'aria-label': labelParts.filter(Boolean).join(', '), style: styles.summary };
+
+  return alert.read ? (
+    <View accessible {...props}>
+      {content}
+    </View>
+  ) : (
+    <PressableArea
+      accessibilityHint={t('alerts.markReadHint')}
+      onPress={markingRead.start}
+      {...props}
+    >
+      {content}
+    </PressableArea>
+  );
+}
+
+interface AlertRowProps {
+  alert: WithId<ScanEvent>;
+  /** Absent when the finder can no longer see a reply. */
+  onReply?: () => void;
+}
+
+export function AlertRow({ alert, onReply }: AlertRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const isOffline = useIsOffline();
+  const { lat, lng } = alert;
+  const hasLocation = lat !== null && lng !== null;
+  const hasReply = alert.replyKey !== null;
+
+  return (
+    <View>
+      <AlertSummary alert={alert} />
+      {(hasLocation || onReply) && (
+        <View style={styles.actions}>
+          {hasLocation && <LocationButton lat={lat} lng={lng} style={styles.action} />}
+          {onReply && (
+            <ActionButton
+              variant={hasReply ? 'outlined' : 'filled'}
+              icon="reply"
+              label={t(hasReply ? 'alerts.changeReply' : 'alerts.reply')}
+              isDisabled={isOffline}
+              onPress={onReply}
+              style={styles.action}
+            />
+          )}
+        </View>
+      )}
+      {!alert.read && <View style={[styles.unreadMarker, { backgroundColor: colors.primary }]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
+  texts: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
+  title: { flexGrow: 1 },
+  unreadMessage: { fontWeight: '500' },
+  reply: { marginTop: SPACING.xs },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.md,
+  },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
+  unreadMarker: { position: 'absolute', top: 0, bottom: 0, width: UNREAD_MARKER_WIDTH },
+});
