@@ -55,8 +55,7 @@ export const alertTexts = defineTexts({
     enableWhatsApp: 'WhatsApp चालू करें',
     whatsAppEnabled: 'WhatsApp अलर्ट चालू हो गए।',
     permissionTitle: 'नोटिफ़िकेशन चालू करें?',
-    permissionReason:
-      'कोई आपका टैग स्कैन करे, संदेश भेजे या आपकी कॉल छूट जाए, तो Dastak आपको बता देगा।',
+    permissionReason: 'कोई आपका टैग स्कैन करे, संदेश भेजे या आपकी कॉल छूट जाए, तो Dastak आपको बता देगा।',
     enableNotifications: 'नोटिफ़िकेशन चालू करें',
     notificationsOff: 'नोटिफ़िकेशन बंद हैं',
     undeterminedBody: 'इन्हें चालू करें, ताकि टैग स्कैन होने पर आपको पता चले।',

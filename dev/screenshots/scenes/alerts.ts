@@ -2,7 +2,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@dastak/domain/durations';
 import { REPLY_TEXTS } from '@dastak/domain/scans/presets';
 import type { NotificationPermissionStatus } from '@/services/device/notification/NotificationDevice';
 import { getOwnerReference } from '../../../functions/src/auth/owners';
+import { requestConsole } from '../../console/consoleClient';
 import { getTimeBefore, seedOwner, seedScanEvent, seedTag } from '../../demo/seedOwner';
+import type { SentMessage } from '../../fakes/fakeServices';
 import { clickControl, openPreview, setConnected, waitForText, type SceneContext } from '../scene';
 
 async function setPermission(
@@ -14,6 +16,17 @@ async function setPermission(
   );
 }
 
+async function signInWithCode(context: SceneContext, phone: string): Promise<void> {
+  const { page, t } = context;
+  await openPreview(context);
+  await page.getByLabel(t('auth.phoneLabel')).fill(phone);
+  await clickControl(context, t('auth.sendCode'));
+  await waitForText(context, t('auth.codeTitle'));
+  const messages = await requestConsole<SentMessage[]>('GET', 'messages');
+  const code = messages.find(({ to }) => to === phone)?.text.match(/\d{6}/)?.[0];
+  await page.getByLabel(t('common.codeLabel')).fill(code ?? '');
+}
+
 export default async function captureAlerts(context: SceneContext): Promise<void> {
   const { page, t, language, dependencies, capture } = context;
   const owner = await seedOwner(dependencies, { language });
@@ -23,7 +36,10 @@ export default async function captureAlerts(context: SceneContext): Promise<void
     label: 'Blue suitcase with the broken wheel',
     category: 'luggage',
   });
-  await openPreview(context, owner);
+  await signInWithCode(context, owner.phone);
+  await waitForText(context, t('alerts.whatsAppTitle'));
+  await capture('whatsapp-offer');
+  await clickControl(context, t('alerts.notNow'));
   await clickControl(context, t('common.tabs.Alerts'), 'tab');
   await waitForText(context, t('alerts.emptyTitle'));
   await capture('empty');

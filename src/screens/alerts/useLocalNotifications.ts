@@ -23,16 +23,14 @@ export function useLocalNotifications(): void {
   const isEnabled = useOwner()?.pushEnabled === true && status === 'granted';
   const { notifications, crashReporter } = scope.device;
 
-  const displayAlert = useEffectEvent(
-    (subject: NotificationSubject, alert: Alert) => {
-      if (!isEnabled) return;
-      const importance = alert.kind === 'scan' ? 'low' : 'high';
-      const channelName = t(`alerts.channelNames.${importance}`);
-      notifications
-        .display({ subject, importance, channelName, ...getNotificationText(alert) })
-        .catch(crashReporter.report);
-    },
-  );
+  const displayAlert = useEffectEvent((subject: NotificationSubject, alert: Alert) => {
+    if (!isEnabled) return;
+    const importance = alert.kind === 'scan' ? 'low' : 'high';
+    const channelName = t(`alerts.channelNames.${importance}`);
+    notifications
+      .display({ subject, importance, channelName, ...getNotificationText(alert) })
+      .catch(crashReporter.report);
+  });
 
   useEffect(() => {
     const observer = {
@@ -46,14 +44,20 @@ export function useLocalNotifications(): void {
         getTime: (event) => event.at,
         isRelevant: (event) => !event.read,
         onAdded: (event) =>
-          displayAlert({ kind: 'scanEvent', id: event.id }, buildScanAlert(event, store.getState().language)),
+          displayAlert(
+            { kind: 'scanEvent', id: event.id },
+            buildScanAlert(event, store.getState().language),
+          ),
       }),
       subscribeToNewItems(getCallListSource(scope), {
         ...observer,
         getTime: (record) => record.startedAt,
         isRelevant: isUnansweredByOwner,
         onAdded: (record) =>
-          displayAlert({ kind: 'callRecord', id: record.id }, buildCallAlert(record, store.getState().language)),
+          displayAlert(
+            { kind: 'callRecord', id: record.id },
+            buildCallAlert(record, store.getState().language),
+          ),
       }),
       // Not the effect's clean-up, which also runs when Android destroys the activity.
       store.subscribe(({ ownerId }) => {

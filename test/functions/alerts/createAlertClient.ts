@@ -18,7 +18,12 @@ export async function createAlertClient(server: TestServer, changes: OwnerChange
   const { dependencies } = server;
   const phone = generatePhone();
   const pushToken = `token-${phone}`;
-  const owner = await seedOwner(dependencies, { phone, pushToken, whatsappOptIn: true, ...changes });
+  const owner = await seedOwner(dependencies, {
+    phone,
+    pushToken,
+    whatsappOptIn: true,
+    ...changes,
+  });
   const { ownerId } = owner;
   const tag = await seedTag(dependencies, owner);
 
@@ -43,7 +48,9 @@ export async function createAlertClient(server: TestServer, changes: OwnerChange
 
   async function deliverCall(overrides: Partial<CallRecord<Timestamp>>) {
     const recordId = await seedCallRecord(dependencies, tag, overrides);
-    const reference = getOwnerCollection<object>(dependencies, ownerId, 'callRecords').doc(recordId);
+    const reference = getOwnerCollection<object>(dependencies, ownerId, 'callRecords').doc(
+      recordId,
+    );
     await runCallTrigger(reference);
     return reference;
   }

@@ -41,7 +41,10 @@ async function submitSms(options: SMTPServerOptions = {}, message = MESSAGE, tim
     ...DEVELOPMENT_SETTINGS,
     SMTP_URL: `smtp://dastak:p%40ss@${LOOPBACK_HOST}:${port}`,
   };
-  const result = await createMessagingGateway(settings, timeoutMs).sendSms('+919123456780', message);
+  const result = await createMessagingGateway(settings, timeoutMs).sendSms(
+    '+919123456780',
+    message,
+  );
   return { result, email: emails[0]! };
 }
 

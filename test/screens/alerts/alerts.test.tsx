@@ -100,7 +100,9 @@ describe('notifications', () => {
     await seed.seedCallRecord(dependencies, tag, { outcome: 'missed' });
 
     await waitFor(() =>
-      expect(notifications.displayed.map(({ body, importance }) => [body, importance]).sort()).toEqual([
+      expect(
+        notifications.displayed.map(({ body, importance }) => [body, importance]).sort(),
+      ).toEqual([
         ['Lights on', 'high'],
         ['Missed call from +91 98••••••21', 'high'],
         ['Someone scanned this tag.', 'low'],
@@ -157,7 +159,10 @@ describe('permission and opt-in', () => {
 
   test('permission is requested after the first tag', async () => {
     const owner = await seed.seedOwner(dependencies);
-    const { device } = await renderApp({ owner, device: createDeviceWithPermission('undetermined') });
+    const { device } = await renderApp({
+      owner,
+      device: createDeviceWithPermission('undetermined'),
+    });
     await screen.findByText('No tags yet');
     expect(screen.queryByText('Turn on notifications?')).toBeNull();
 
