@@ -1,1 +1,11 @@
-export type VaultErrorCode = never;
+export type VaultErrorCode =
+  | 'vaultFileEmpty'
+  | 'vaultFileTooLarge'
+  | 'vaultFileTypeUnsupported'
+  | 'vaultFileUnreadable'
+  | 'vaultFileDamaged'
+  | 'vaultLimitReached'
+  | 'vaultLocked'
+  | 'vaultPasswordIncorrect'
+  | 'vaultCameraDenied'
+  | 'vaultCameraUnavailable';

@@ -1,6 +1,36 @@
+import { FUNCTIONS_REGION } from '@dastak/domain/region';
+import { DOWNLOAD_FUNCTION_NAME, UPLOAD_FUNCTION_NAME } from '@dastak/domain/vault/contracts';
+import type { HttpsOptions } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
 import type { GetDependencies } from '../dependencies';
-import type { FunctionMap } from '../platform/defineFunctions';
+import { defineCallable, defineHttpFunction, type FunctionMap } from '../platform/defineFunctions';
 
-export function createVaultFunctions(_getDependencies: GetDependencies): FunctionMap {
-  return {};
+/** `concurrency` transfers of 10 MB fit in `memory`; the vault benchmark measures the peak of one. */
+const TRANSFER_OPTIONS: HttpsOptions = { memory: '1GiB', concurrency: 4, timeoutSeconds: 600 };
+
+export function createVaultFunctions(getDependencies: GetDependencies): FunctionMap {
+  return {
+    [UPLOAD_FUNCTION_NAME]: defineHttpFunction(
+      getDependencies,
+      () => import('./uploadVaultDocument'),
+      TRANSFER_OPTIONS,
+    ),
+    [DOWNLOAD_FUNCTION_NAME]: defineHttpFunction(
+      getDependencies,
+      () => import('./downloadVaultDocument'),
+      TRANSFER_OPTIONS,
+    ),
+    requestVaultCode: defineCallable(getDependencies, () => import('./requestVaultCode')),
+    verifyVaultCode: defineCallable(getDependencies, () => import('./verifyVaultCode')),
+    deleteVaultDocument: defineCallable(getDependencies, () => import('./deleteVaultDocument')),
+    maintainVault: onSchedule(
+      {
+        region: FUNCTIONS_REGION,
+        schedule: 'every 1 hours',
+        memory: '512MiB',
+        timeoutSeconds: 540,
+      },
+      async () => (await import('./maintainVault')).default(getDependencies()),
+    ),
+  };
 }
