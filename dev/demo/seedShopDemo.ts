@@ -100,7 +100,7 @@ export async function advanceOrder(
 /** Loads the demo products. Returns the codes of retail stickers, which any owner can link. */
 export async function seedShopDemo(dependencies: Dependencies): Promise<string[]> {
   await seedProducts(dependencies);
-  const batchId = 'demo-retail';
+  const batchId = 'DEMO';
   const tagCodes = await createStickerBatch(dependencies, { batchId, count: RETAIL_STICKER_COUNT });
   await releaseStickerBatch(dependencies, batchId);
   return tagCodes;

@@ -9,15 +9,11 @@ export type Catalogue = Map<string, Product>;
 const MIN_PRICE_PAISE = 1000;
 const MAX_PRICE_PAISE = 10_000_000;
 const MAX_STICKER_COUNT = 20;
+const MAX_NAME_LENGTH = 40;
+const MAX_DESCRIPTION_LENGTH = 160;
 
 function createLocalizedSchema(maxLength: number): z.ZodType<Product['name']> {
-  const textSchema = z
-    .string()
-    .refine(
-      (text) => createLineSchema(maxLength).safeParse(text).success,
-      `expected 1 to ${maxLength} characters`,
-    )
-    .pipe(createLineSchema(maxLength));
+  const textSchema = createLineSchema(maxLength);
   return z.strictObject({ en: textSchema, hi: textSchema });
 }
 
@@ -26,8 +22,8 @@ const productSchema = z.strictObject({
   id: z
     .string()
     .regex(/^[a-z\d-]{1,40}$/, 'expected 1 to 40 lower-case letters, digits or hyphens'),
-  name: createLocalizedSchema(40),
-  description: createLocalizedSchema(160),
+  name: createLocalizedSchema(MAX_NAME_LENGTH),
+  description: createLocalizedSchema(MAX_DESCRIPTION_LENGTH),
   picture: z.enum(PRODUCT_PICTURES),
   pricePaise: z
     .int()

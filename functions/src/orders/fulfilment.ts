@@ -1,8 +1,9 @@
 import { DAY_MS } from '@dastak/domain/durations';
 import { countStickers, isShippable } from '@dastak/domain/shop/order';
 import { Timestamp } from 'firebase-admin/firestore';
+import { getStickerStockReference } from '../stickers/stickerStock';
 import { getCurrentTimestamp, updateOrder, type OrderContext, type StoredOrder } from './orders';
-import { getStockCollection, updateOrderStock } from './stock';
+import { updateOrderStock } from './stock';
 
 /** How long after delivery only the buyer can link an order's stickers. */
 const RESERVATION_MS = 7 * DAY_MS;
@@ -35,7 +36,7 @@ export function shipOrder(
 ): Promise<StoredOrder> {
   return updateOrder(context, orderId, async (order, transaction) => {
     assertShipment(order, tagCodes);
-    const references = tagCodes.map((tagCode) => getStockCollection(context).doc(tagCode));
+    const references = tagCodes.map((tagCode) => getStickerStockReference(context, tagCode));
     for (const sticker of await transaction.getAll(...references)) {
       const state = sticker.data()?.state;
       if (state === undefined) throw new Error(`code=${sticker.id} is not in the sticker stock`);

@@ -1,6 +1,7 @@
 import { tryWrite, type Database } from '../platform/firestore';
+import { getStickerStockReference, type StoredStickerStock } from '../stickers/stickerStock';
 import { generateTagCode, getTagCodeReference } from '../tags/tagCodes';
-import { getStockCollection, type StoredStock } from './stock';
+import { getStockCollection } from './stock';
 
 export const MAX_BATCH_SIZE = 20_000;
 const CHUNK_SIZE = 250;
@@ -19,7 +20,7 @@ interface NewBatch {
 /** `create` fails the whole commit if a code was ever issued, and the chunk is then drawn again. */
 async function createChunk(
   database: Database,
-  stock: StoredStock,
+  stock: StoredStickerStock,
   count: number,
   generateCode: () => string,
 ): Promise<string[]> {
@@ -29,7 +30,7 @@ async function createChunk(
     const writes = database.firestore.batch();
     for (const tagCode of tagCodes) {
       writes.create(getTagCodeReference(database, tagCode), { state: 'unclaimed' });
-      writes.create(getStockCollection(database).doc(tagCode), stock);
+      writes.create(getStickerStockReference(database, tagCode), stock);
     }
     if (await tryWrite(writes.commit())) return tagCodes;
   }
@@ -43,7 +44,7 @@ export async function createStickerBatch(
   database: Database,
   { batchId, count, onProgress, generateCode = generateTagCode }: NewBatch,
 ): Promise<string[]> {
-  const stock: StoredStock = {
+  const stock: StoredStickerStock = {
     batchId,
     state: 'warehouse',
     orderId: null,
@@ -74,7 +75,7 @@ export async function listWarehouseCodes(database: Database, batchId: string): P
  */
 export async function releaseStickerBatch(database: Database, batchId: string): Promise<number> {
   const references = (await listWarehouseCodes(database, batchId)).map((tagCode) =>
-    getStockCollection(database).doc(tagCode),
+    getStickerStockReference(database, tagCode),
   );
   let releasedCount = 0;
   for (let startIndex = 0; startIndex < references.length; startIndex += CHUNK_SIZE) {

@@ -1,11 +1,9 @@
-import type { StickerStock } from '@dastak/domain/stickers/stickerStock';
-import type { CollectionReference, Timestamp, Transaction } from 'firebase-admin/firestore';
+import type { CollectionReference, Transaction } from 'firebase-admin/firestore';
 import { getCollection, type Database } from '../platform/firestore';
+import type { StoredStickerStock } from '../stickers/stickerStock';
 
-export type StoredStock = StickerStock<Timestamp>;
-
-export function getStockCollection(database: Database): CollectionReference<StoredStock> {
-  return getCollection<StoredStock>(database, 'stickerStock');
+export function getStockCollection(database: Database): CollectionReference<StoredStickerStock> {
+  return getCollection<StoredStickerStock>(database, 'stickerStock');
 }
 
 /** Applies `changes` to every sticker that was shipped with the order. */
@@ -13,7 +11,7 @@ export async function updateOrderStock(
   database: Database,
   transaction: Transaction,
   orderId: string,
-  changes: Partial<StoredStock>,
+  changes: Partial<StoredStickerStock>,
 ): Promise<void> {
   const stock = await transaction.get(getStockCollection(database).where('orderId', '==', orderId));
   for (const { ref } of stock.docs) transaction.update(ref, changes);

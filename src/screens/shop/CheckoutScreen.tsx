@@ -1,0 +1,109 @@
+import { checkoutSchema, type CheckoutDetails } from '@dastak/domain/shop/contracts';
+import { formatPaise } from '@dastak/domain/shop/money';
+import type { OrderItem } from '@dastak/domain/shop/order';
+import { buildOrderItem, computeTotals, getCashRefusal } from '@dastak/domain/shop/pricing';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/ActionButton';
+import { AppDialog, UnsavedChangesGuard } from '@/components/AppDialog';
+import { AppText } from '@/components/AppText';
+import { Section } from '@/components/Card';
+import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
+import { useIsOffline } from '@/hooks/useAppContext';
+import type { ScreenProps } from '@/navigation/routes';
+import { AddressFields } from './AddressFields';
+import { OrderSummary } from './OrderSummary';
+import { PaymentMethodField } from './PaymentMethodField';
+import { usePlaceOrder } from './usePlaceOrder';
+import { useProducts } from './useProducts';
+
+const EMPTY_DETAILS: CheckoutDetails = {
+  address: { name: '', line1: '', city: '', pin: '', phone: '' },
+  method: 'online',
+};
+
+/** `items` at today's prices. One that is no longer sold stays, and the server refuses the order. */
+function useRepricedItems(items: OrderItem[]): OrderItem[] {
+  const products = useProducts().items;
+  return items.map((item) => {
+    const product = products.find(({ id }) => id === item.productId);
+    return product ? buildOrderItem(item.productId, product, item.qty) : item;
+  });
+}
+
+interface PriceChangeDialogProps {
+  oldTotalPaise: number;
+  newTotalPaise: number;
+  onAccept: (totalPaise: number) => void;
+  onDismiss: () => void;
+}
+
+function PriceChangeDialog({ oldTotalPaise, newTotalPaise, onAccept, onDismiss }: PriceChangeDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const newAmount = formatPaise(newTotalPaise);
+  return (
+    <AppDialog
+      title={t('shop.priceChangedTitle')}
+      body={t('shop.priceChangedBody', { oldAmount: formatPaise(oldTotalPaise), newAmount })}
+      onDismiss={onDismiss}
+    >
+      <ActionButton variant="tonal" label={t('common.cancel')} onPress={onDismiss} />
+      <ActionButton label={t('shop.acceptPrice', { amount: newAmount })} onPress={() => onAccept(newTotalPaise)} />
+    </AppDialog>
+  );
+}
+
+export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const form = useForm({ resolver: zodResolver(checkoutSchema), defaultValues: EMPTY_DETAILS });
+  const [pin, method] = useWatch({ control: form.control, name: ['address.pin', 'method'] });
+  const placement = usePlaceOrder(form, params);
+  const items = useRepricedItems(params.items);
+  const totals = computeTotals(items);
+  // The request carries the total that the Shop showed, so any change since is put to the owner.
+  const cartTotalPaise = computeTotals(params.items).totalPaise;
+
+  return (
+    <ScreenFrame
+      title={t('shop.checkoutTitle')}
+      offlineHint={t('shop.offlineHint')}
+      footer={
+        <ActionButton
+          label={t(`shop.submit.${method}`, { amount: formatPaise(totals.totalPaise) })}
+          isBusy={placement.isBusy}
+          isDisabled={isOffline}
+          onPress={() => placement.start(cartTotalPaise)}
+        />
+      }
+    >
+      <ScrollContent isForm>
+        <AppText role="heading" variant="titleLarge">
+          {t('shop.addressSection')}
+        </AppText>
+        <AddressFields form={form} />
+        <Section title={t('shop.paymentSection')}>
+          <PaymentMethodField
+            method={method}
+            cashRefusal={getCashRefusal(totals.totalPaise, pin)}
+            onChange={(selectedMethod) => form.setValue('method', selectedMethod)}
+          />
+        </Section>
+        <Section title={t('shop.summarySection')}>
+          <OrderSummary items={items} totals={totals} />
+        </Section>
+      </ScrollContent>
+      {placement.changedTotalPaise !== null && (
+        <PriceChangeDialog
+          oldTotalPaise={cartTotalPaise}
+          newTotalPaise={placement.changedTotalPaise}
+          onAccept={placement.start}
+          onDismiss={placement.declineChangedTotal}
+        />
+      )}
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !placement.isBusy} />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,21 @@
+import { isAwaitingPayment, type Order, type OrderStatus } from '@dastak/domain/shop/order';
+import type { IconName } from '@/components/AppIcon';
+import type { Tone } from '@/theme/theme';
+
+/** An order's status as its owner sees it: an unpaid online order has two states of its own. */
+export type OrderDisplayState = OrderStatus | 'awaitingPayment' | 'awaitingConfirmation';
+
+export const ORDER_STATE_STYLES: Record<OrderDisplayState, { icon: IconName; tone: Tone }> = {
+  awaitingPayment: { icon: 'currency-inr', tone: 'warning' },
+  awaitingConfirmation: { icon: 'timer-sand', tone: 'primary' },
+  placed: { icon: 'package-variant', tone: 'primary' },
+  paid: { icon: 'package-variant', tone: 'primary' },
+  shipped: { icon: 'truck-outline', tone: 'primary' },
+  delivered: { icon: 'check-circle', tone: 'success' },
+  cancelled: { icon: 'close-circle-outline', tone: 'neutral' },
+};
+
+export function getDisplayState(order: Order): OrderDisplayState {
+  if (!isAwaitingPayment(order)) return order.status;
+  return order.paymentReportedAt === null ? 'awaitingPayment' : 'awaitingConfirmation';
+}
