@@ -4,7 +4,7 @@ import { defineTexts, type ErrorTexts } from './defineTexts';
 export const callTexts = defineTexts({
   en: {
     emptyTitle: 'No calls yet',
-    emptyBody: 'Calls about your tags show here. Neither of you sees the other’s real number.',
+    emptyBody: 'Calls about your tags show here. The caller never sees your number.',
     contactsHint: 'They get the call when you miss it',
     offlineHint: 'Blocking and unblocking need the internet.',
     outcomes: {
@@ -30,7 +30,7 @@ export const callTexts = defineTexts({
   },
   hi: {
     emptyTitle: 'अभी कोई कॉल नहीं',
-    emptyBody: 'आपके टैग से आई कॉल यहाँ दिखेंगी। किसी को भी दूसरे का असली नंबर नहीं दिखता।',
+    emptyBody: 'आपके टैग से आई कॉल यहाँ दिखेंगी। कॉल करने वाले को आपका नंबर नहीं दिखता।',
     contactsHint: 'आप न उठाएँ, तो कॉल इन्हें जाएगी',
     offlineHint: 'ब्लॉक या अनब्लॉक करने के लिए इंटरनेट चाहिए।',
     outcomes: {

@@ -12,7 +12,7 @@ import { PressableArea } from '@/components/PressableArea';
 import { useIsOffline } from '@/hooks/useAppContext';
 import { useHaptics } from '@/hooks/useHaptics';
 import type { WithId } from '@/services/dependencies';
-import { ICON_SIZE, RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
+import { RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
 
 export const DRAG_DELAY_MS = 250;
 
@@ -92,7 +92,7 @@ export function ContactCard({
             {formatMobileNumber(phone)}
           </AppText>
         </View>
-        {isDraggable && <AppIcon name="drag" color="outline" size={ICON_SIZE.tile} />}
+        {isDraggable && <AppIcon name="drag-horizontal-variant" color="outline" />}
       </Pressable>
       <View style={styles.actions}>
         {contactCount > 1 && (
@@ -128,11 +128,11 @@ export function ContactCard({
 const styles = StyleSheet.create({
   // ReorderableList computes drop positions from cell heights, so the spacing is inside the cell.
   card: { marginBottom: 12 },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: SPACING.md },
   priority: {
     minWidth: 48,
     minHeight: 48,
-    borderRadius: RADIUS.full,
+    borderRadius: RADIUS.control,
     alignItems: 'center',
     justifyContent: 'center',
   },
