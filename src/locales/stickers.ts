@@ -5,7 +5,7 @@ export const stickerTexts = defineTexts({
   en: {
     offlineHint: 'Linking a sticker needs the internet.',
     viewfinder: 'Camera view',
-    scanHint: 'Hold the sticker’s QR code inside the frame.',
+    scanHint: 'Hold the QR code inside the frame.',
     startingCamera: 'Starting the camera…',
     checking: 'Checking the sticker…',
     torchOn: 'Turn on torch',
@@ -19,7 +19,7 @@ export const stickerTexts = defineTexts({
     openSettings: 'Open settings',
     cameraUnavailable: 'The camera is not available. Type the code above.',
     codeLabel: 'Sticker code',
-    codeHint: '8 letters and digits, printed under the QR code.',
+    codeHint: 'The 8 characters under the QR code.',
     continue: 'Continue',
     detailsTitle: 'Name your sticker',
     readyToLink: 'This sticker is ready to link.',

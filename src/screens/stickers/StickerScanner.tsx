@@ -62,12 +62,21 @@ export function StickerScanner({
       title={t('tags.linkSticker')}
       offlineHint={t('stickers.offlineHint')}
       footer={
-        <ActionButton
-          variant="outlined"
-          icon="keyboard-outline"
-          label={t('stickers.typeCode')}
-          onPress={onChooseTyping}
-        />
+        <>
+          <ActionButton
+            variant={isTorchOn ? 'filled' : 'tonal'}
+            icon={isTorchOn ? 'flashlight-off' : 'flashlight'}
+            label={t(isTorchOn ? 'stickers.torchOff' : 'stickers.torchOn')}
+            isDisabled={!hasCameraAccess}
+            onPress={() => setIsTorchOn(!isTorchOn)}
+          />
+          <ActionButton
+            variant="outlined"
+            icon="keyboard-outline"
+            label={t('stickers.typeCode')}
+            onPress={onChooseTyping}
+          />
+        </>
       }
     >
       <ScrollContent>
@@ -85,13 +94,6 @@ export function StickerScanner({
             <QrCamera isTorchOn={isTorchOn} onRead={handleRead} onError={onCameraError} />
           )}
         </Viewfinder>
-        <ActionButton
-          variant={isTorchOn ? 'filled' : 'tonal'}
-          icon={isTorchOn ? 'flashlight-off' : 'flashlight'}
-          label={t(isTorchOn ? 'stickers.torchOff' : 'stickers.torchOn')}
-          isDisabled={!hasCameraAccess}
-          onPress={() => setIsTorchOn(!isTorchOn)}
-        />
       </ScrollContent>
     </ScreenFrame>
   );

@@ -1,0 +1,3 @@
+<!-- Android 7, which has no adaptive icons. -->
+<inset xmlns:android="http://schemas.android.com/apk/res/android"
+    android:drawable="@drawable/brand_tile" />
