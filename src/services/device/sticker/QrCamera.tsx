@@ -6,7 +6,10 @@ import type { QrCameraProps } from './StickerDevice';
 const CODE_FORMATS: CodeFormat[] = ['qr'];
 const SCAN_INTERVAL_MS = 300;
 
-/** `Camera` is a lazy component, so it needs a `Suspense` boundary. */
+/**
+ * `Camera` is a lazy component, so it needs a `Suspense` boundary. It sets its defaults by assigning
+ * to its props, which has no effect in a debug build, so every value that scanning needs is explicit.
+ */
 export function QrCamera({ isTorchOn, onRead, onError }: QrCameraProps): ReactElement {
   return (
     <Suspense>
