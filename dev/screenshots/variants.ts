@@ -27,7 +27,7 @@ const ENLARGE_TEXT_SCRIPT = `{
     element.matches('input, textarea') || [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE));
   const rules = elements.map((element, index) => {
     const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
-    if (fontFamily.includes('MaterialDesignIcons')) return '';
+    if (fontFamily.includes('MaterialDesignIcons') || element.closest('svg')) return '';
     const isCapped = fontFamily === 'monospace' || element.closest('[data-testid=screen-header], [role=tablist], [data-testid=otp-input]');
     const scale = isCapped ? 1.2 : 2;
     element.dataset.textIndex = index;

@@ -1,9 +1,7 @@
 import { chromium, type Browser } from 'playwright-core';
 import { findProgram } from './prerequisites';
 
-/** The scan page logs no scan for headless Chromium's own user agent. */
-export const PHONE_USER_AGENT =
-  'Mozilla/5.0 (Linux; Android 13; SM-A145F) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/126.0.0.0 Mobile Safari/537.36';
+export { PHONE_USER_AGENT } from '../../test/support/phoneUserAgent';
 
 export function launchBrowser(): Promise<Browser> {
   return chromium.launch({

@@ -11,6 +11,8 @@ import { endAuthSession } from '@/services/firebase/authentication';
 import { getOwnerSource } from '@/services/firebase/ownerRepository';
 
 const SERVER_TIMEOUT_MS = 3000;
+/** Firestore briefly reports a document as missing when an update of it precedes its first snapshot. */
+const DELETION_CONFIRMATION_MS = 3000;
 
 /** The owner document's listener also tells the app's language, reachability and account deletion. */
 function OwnerDocumentProvider({ children }: PropsWithChildren): ReactElement {
@@ -32,7 +34,12 @@ function OwnerDocumentProvider({ children }: PropsWithChildren): ReactElement {
   }, [language, store]);
 
   useEffect(() => {
-    if (isAccountDeleted) endAuthSession(scope).catch(scope.device.crashReporter.report);
+    if (!isAccountDeleted) return;
+    const timer = setTimeout(
+      () => void endAuthSession(scope).catch(scope.device.crashReporter.report),
+      DELETION_CONFIRMATION_MS,
+    );
+    return () => clearTimeout(timer);
   }, [isAccountDeleted, scope]);
 
   return <OwnerContext value={owner}>{children}</OwnerContext>;

@@ -17,7 +17,7 @@ function ThemedApp(): ReactElement {
   const theme = useMemo(() => createTheme(isDark), [isDark]);
   return (
     <PaperProvider theme={theme}>
-      <StatusBar barStyle="light-content" backgroundColor={theme.colors.header} />
+      <StatusBar barStyle="light-content" />
       <ErrorBoundary>
         <RootNavigator />
       </ErrorBoundary>

@@ -1,10 +1,9 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { OwnerScope } from '@/services/dependencies';
-import type { ListSource } from '@/services/firebase/documents';
+import { PAGE_SIZE, type ListSource } from '@/services/firebase/documents';
 import { readOwnerValue, writeOwnerValue } from '@/services/ownerStorage';
 import { useIsOffline, useOwnerScope } from './useAppContext';
 
-const PAGE_SIZE = 30;
 const MAX_STORED_ITEM_COUNT = 100;
 
 export interface LiveList<Item> {

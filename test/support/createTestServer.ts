@@ -1,35 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import type { Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import type { Contract } from '@dastak/domain/contract';
 import { DomainError } from '@dastak/domain/errors';
-import express, { type RequestHandler } from 'express';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { z } from 'zod';
-import { LOOPBACK_HOST } from '../../dev/addresses';
 import type { SeededOwner } from '../../dev/demo/seedOwner';
 import { InMemoryFakeServices } from '../../dev/fakes/fakeServices';
 import { createDevelopmentDependencies } from '../../dev/functions/createDevelopmentDependencies';
+import {
+  invokeTrigger,
+  serveFunctions,
+  type FunctionServer,
+} from '../../dev/functions/serveFunctions';
 import { DEVELOPMENT_SETTINGS } from '../../dev/settings';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createLogger, type LogEntry } from '../../functions/src/platform/logger';
 import { generateClientAddress } from './clientAddress';
-
-/** Parses bodies as the Cloud Functions runtime does. */
-function createRuntimeApp() {
-  const options = {
-    limit: '32mb',
-    verify: (request: object, _response: object, rawBody: Buffer) =>
-      void Object.assign(request, { rawBody }),
-  };
-  return express().use(
-    express.json(options),
-    express.text(options),
-    express.urlencoded({ ...options, extended: true }),
-    express.raw({ ...options, type: '*/*' }),
-  );
-}
 
 /** The Auth emulator's ID tokens are unsigned. */
 function encodeIdToken(projectId: string, ownerId: string) {
@@ -65,20 +50,15 @@ export function createTestServer() {
   process.env.GCLOUD_PROJECT = projectId;
   const functions = createFunctions(() => dependencies);
   const idTokens = new Map<string, Promise<string>>();
-  let server: Server;
+  let server: FunctionServer;
 
   beforeAll(async () => {
-    const app = createRuntimeApp();
-    for (const [name, handler] of Object.entries(functions))
-      app.use(`/${name}`, handler as unknown as RequestHandler);
-    server = app.listen(0, LOOPBACK_HOST);
-    server.keepAliveTimeout = 0;
-    await once(server, 'listening');
-    dependencies.settings.PUBLIC_BASE_URL = `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`;
+    server = await serveFunctions(functions);
+    dependencies.settings.PUBLIC_BASE_URL = server.baseUrl;
   });
   afterEach(() => services.faults.clear());
   afterAll(async () => {
-    server.close().closeAllConnections();
+    server.stop();
     await dependencies.firestore.terminate();
   });
 
@@ -118,19 +98,12 @@ export function createTestServer() {
     return contract.output.parse(result);
   }
 
-  /** Runs a scheduled function, or a document-created trigger for `reference`. */
-  async function runTrigger(
+  function runTrigger(
     name: string,
     reference?: DocumentReference,
-    params: Record<string, string> = {},
+    params?: Record<string, string>,
   ) {
-    const trigger = functions[name] as unknown as { run: (event: object) => Promise<void> };
-    await trigger.run({
-      id: randomUUID(),
-      time: new Date(dependencies.clock.now()).toISOString(),
-      data: await reference?.get(),
-      params,
-    });
+    return invokeTrigger(functions[name], dependencies.clock.now(), reference, params);
   }
 
   function advanceClock(durationMs: number) {
@@ -143,7 +116,9 @@ export function createTestServer() {
 
   /** The one-time code in the latest SMS to `phone`. */
   function getLatestCode(phone: string) {
-    return /\d{6}/.exec(getMessagesTo(phone).at(-1)!.text)![0];
+    return getMessagesTo(phone)
+      .flatMap(({ text }) => /\b\d{6}\b/.exec(text) ?? [])
+      .at(-1)!;
   }
 
   return {

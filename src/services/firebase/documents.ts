@@ -16,6 +16,7 @@ import {
 import pTimeout from 'p-timeout';
 import type { OwnerScope, WithId } from '../dependencies';
 
+export const PAGE_SIZE = 30;
 const WRITE_TIMEOUT_MS = 8000;
 
 export interface ListSnapshot<Item> {

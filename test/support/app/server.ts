@@ -22,7 +22,7 @@ export async function getMessagesTo(recipient: string) {
 
 /** The one-time code in the latest SMS to `phone`. */
 export async function getLatestCode(phone: string) {
-  return /\d{6}/.exec((await getMessagesTo(phone)).at(-1)!.text)![0];
+  return (await getMessagesTo(phone)).flatMap(({ text }) => /\b\d{6}\b/.exec(text) ?? []).at(-1)!;
 }
 
 export function setFault(gatewayName: GatewayName, fault: Fault) {

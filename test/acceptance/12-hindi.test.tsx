@@ -1,0 +1,39 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { FUNCTIONS_URL } from '../../dev/addresses';
+import { openTab, press, renderApp } from '../support/app/renderApp';
+import { dependencies, requireInNode, seed } from '../support/app/server';
+import type * as FinderModule from '../support/finderClient';
+
+const { createFinderClient } = requireInNode<typeof FinderModule>('test/support/finderClient.ts');
+
+async function switchToHindi() {
+  const owner = await seed.seedOwner(dependencies);
+  const tag = await seed.seedTag(dependencies, owner);
+  await renderApp({ owner });
+  await openTab('More');
+  await press(/Settings/);
+  await press('हिन्दी', 'radio');
+  await press('वापस');
+  return tag;
+}
+
+test('check 12: switching to Hindi translates every tab label', async () => {
+  await switchToHindi();
+  const tabs = await screen.findAllByRole('tab');
+  expect(tabs.map((tab) => tab.props.accessibilityLabel)).toEqual([
+    'टैग',
+    'अलर्ट',
+    'कॉल',
+    'दस्तावेज़',
+    'अधिक',
+  ]);
+});
+
+test("check 12: switching to Hindi translates this owner's scan page", async () => {
+  const tag = await switchToHindi();
+  const finder = createFinderClient(FUNCTIONS_URL);
+  await waitFor(
+    async () => expect((await finder.openScanPage(tag.code)).text).toContain('कृपया गाड़ी हटाइए'),
+    { interval: 500 },
+  );
+});
