@@ -8,6 +8,7 @@ import { createCallRouter } from './routers/createCallRouter';
 import { createFakeServiceRouter } from './routers/createFakeServiceRouter';
 import { createOrderRouter } from './routers/createOrderRouter';
 import { createPageRouter } from './routers/createPageRouter';
+import { createTagRouter } from './routers/createTagRouter';
 
 interface RunningConsole {
   dependencies: Dependencies;
@@ -24,7 +25,7 @@ export async function startConsole(): Promise<RunningConsole> {
       createCallRouter(dependencies),
       createOrderRouter(dependencies),
     )
-    .use(createPageRouter())
+    .use(createTagRouter(dependencies), createPageRouter())
     .listen(CONSOLE_PORT, LOOPBACK_HOST);
   server.keepAliveTimeout = 0;
   await once(server, 'listening');

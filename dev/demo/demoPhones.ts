@@ -1,0 +1,2 @@
+export const DEMO_OWNER_PHONE = '+919000000001';
+export const DEMO_FINDER_PHONE = '+919812345621';
