@@ -1,4 +1,5 @@
 import { hasErrorCode } from '@dastak/domain/errors';
+import pTimeout, { TimeoutError } from 'p-timeout';
 import type { Dependencies } from '../dependencies';
 import type { HttpHandler } from '../platform/defineFunctions';
 import { getRequestPath, parseFinderRequest, type FinderRequest } from './finderRequest';
@@ -8,10 +9,13 @@ import {
   buildBodyTooLargePage,
   buildFailurePage,
   buildLookupLimitPage,
+  buildTimeoutPage,
   type Retry,
 } from './pages/statusPages';
 
 const MAX_BODY_BYTE_COUNT = 16 * 1024;
+/** The Admin SDK retries for minutes while Firestore is unreachable. */
+const HANDLER_TIMEOUT_MS = 8000;
 
 export type FinderResponse = Page | { redirectUrl: string } | { json: object };
 type MethodHandler = (
@@ -34,7 +38,9 @@ function buildErrorPage({ logger }: Dependencies, request: FinderRequest, error:
   if (hasErrorCode(error, 'rateLimited'))
     return buildLookupLimitPage(context, retry, Number(error.details.retryAfterMinutes));
   logger.error('Finder page failed', { functionName, error });
-  return buildFailurePage(context, retry);
+  return error instanceof TimeoutError
+    ? buildTimeoutPage(context, retry)
+    : buildFailurePage(context, retry);
 }
 
 /** Parses the request, refuses a large body, and answers every error with a finished page. */
@@ -55,9 +61,9 @@ export function createFinderHandler(functionName: string, handlers: MethodHandle
       return;
     }
 
-    const result = await handle(dependencies, request).catch((error: unknown) =>
-      buildErrorPage(dependencies, request, error),
-    );
+    const result = await pTimeout(handle(dependencies, request), {
+      milliseconds: HANDLER_TIMEOUT_MS,
+    }).catch((error: unknown) => buildErrorPage(dependencies, request, error));
     if ('redirectUrl' in result) response.redirect(303, result.redirectUrl);
     else if ('json' in result) response.json(result.json);
     else sendPage(response, result);

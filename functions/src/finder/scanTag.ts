@@ -1,4 +1,5 @@
 import { tagCodeSchema } from '@dastak/domain/tags/tagCode';
+import pTimeout from 'p-timeout';
 import { createFinderHandler, type FinderResponse } from './createFinderHandler';
 import type { FinderRequest } from './finderRequest';
 import { generateNonce } from './nonce';
@@ -7,6 +8,8 @@ import { buildScanPage } from './pages/scanPage';
 import { buildCodeEntryPage } from './pages/statusPages';
 import { logScan } from './scanEvents';
 import { respondForActiveTag } from './tagLookup';
+
+const SCAN_LOG_TIMEOUT_MS = 3000;
 
 /** Shows the code entry page, or leads from its form to the tag's own URL. */
 function respondToCodeEntry({ context, fields }: FinderRequest): FinderResponse {
@@ -27,9 +30,9 @@ export default createFinderHandler('scanTag', {
       async (context, linkedTag) => {
         if (request.isPageView) {
           // The finder can still reach the owner when the scan cannot be stored.
-          await logScan(dependencies, request, linkedTag).catch((error: unknown) =>
-            dependencies.logger.error('Scan was not logged', { error }),
-          );
+          await pTimeout(logScan(dependencies, request, linkedTag), {
+            milliseconds: SCAN_LOG_TIMEOUT_MS,
+          }).catch((error: unknown) => dependencies.logger.error('Scan was not logged', { error }));
         }
         return buildScanPage(context, linkedTag.tag, { nonce: generateNonce() });
       },

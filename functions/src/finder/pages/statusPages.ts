@@ -116,30 +116,38 @@ export function buildUnlinkedPage(context: PageContext, tagCode: string): Page {
   );
 }
 
+function buildRetryPage(
+  context: PageContext,
+  retry: Retry,
+  status: number,
+  summary: Omit<Summary, 'tone'>,
+): Page {
+  const button = renderRetryButton(context, retry);
+  return {
+    ...buildStatusPage(context, retry.path, { ...summary, tone: 'warning' }, button),
+    status,
+  };
+}
+
 export function buildLookupLimitPage(
   context: PageContext,
   retry: Retry,
   retryAfterMinutes: number,
 ): Page {
-  const texts = TEXTS[context.language];
-  const text = `${texts.tooManyCodes} ${texts.retryAfter(retryAfterMinutes)}`;
-  const summary: Summary = {
-    iconPath: mdiClockOutline,
-    tone: 'warning',
-    title: texts.tryLater,
-    text,
-  };
-  const page = buildStatusPage(context, retry.path, summary, renderRetryButton(context, retry));
-  return { ...page, status: 429, retryAfterMinutes };
+  const { tryLater: title, tooManyCodes, retryAfter } = TEXTS[context.language];
+  const text = `${tooManyCodes} ${retryAfter(retryAfterMinutes)}`;
+  const page = buildRetryPage(context, retry, 429, { iconPath: mdiClockOutline, title, text });
+  return { ...page, retryAfterMinutes };
+}
+
+export function buildTimeoutPage(context: PageContext, retry: Retry): Page {
+  const { tryLater: title, timeout: text } = TEXTS[context.language];
+  return buildRetryPage(context, retry, 503, { iconPath: mdiClockOutline, title, text });
 }
 
 export function buildFailurePage(context: PageContext, retry: Retry): Page {
   const { failureTitle: title, failure: text } = TEXTS[context.language];
-  const summary: Summary = { iconPath: mdiAlertCircleOutline, tone: 'warning', title, text };
-  return {
-    ...buildStatusPage(context, retry.path, summary, renderRetryButton(context, retry)),
-    status: 500,
-  };
+  return buildRetryPage(context, retry, 500, { iconPath: mdiAlertCircleOutline, title, text });
 }
 
 export function buildBodyTooLargePage(context: PageContext, path: string): Page {

@@ -87,6 +87,7 @@ const ENGLISH_TEXTS = {
   retryAfter: (minutes: number): string =>
     `You can try again in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`,
   tooManyCodes: 'Too many wrong codes were tried from your network.',
+  timeout: 'Dastak is slow right now. Try again in a minute.',
   failureTitle: 'Something went wrong',
   failure: 'The problem is on our side. Please try again.',
   tryAgain: 'Try again',
@@ -176,6 +177,7 @@ const HINDI_TEXTS: typeof ENGLISH_TEXTS = {
   tryLater: 'बाद में कोशिश करें',
   retryAfter: (minutes) => `आप ${minutes} मिनट बाद फिर कोशिश कर सकते हैं।`,
   tooManyCodes: 'आपके नेटवर्क से कई गलत कोड डाले गए हैं।',
+  timeout: 'Dastak अभी धीमा चल रहा है। एक मिनट बाद फिर कोशिश करें।',
   failureTitle: 'कुछ गड़बड़ हो गई',
   failure: 'दिक्कत हमारी तरफ़ है। फिर कोशिश करें।',
   tryAgain: 'फिर कोशिश करें',
