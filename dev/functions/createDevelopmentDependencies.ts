@@ -33,6 +33,7 @@ export function createDevelopmentDependencies({
 }: Overrides = {}): Dependencies {
   process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${FIRESTORE_PORT}`;
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${AUTH_PORT}`;
+  process.env.GCLOUD_PROJECT = projectId;
   // These two lines and `serviceAccountId` keep the Admin SDK from querying a metadata server.
   process.env.METADATA_SERVER_DETECTION = 'none';
   delete process.env.K_SERVICE;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express, { type RequestHandler } from 'express';
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { FunctionMap } from '../../functions/src/platform/defineFunctions';
 import { LOOPBACK_HOST } from '../addresses';
 
@@ -36,17 +36,17 @@ export async function serveFunctions(functions: FunctionMap): Promise<FunctionSe
   };
 }
 
-/** Runs a scheduled function, or a document-created trigger for `reference`. */
+/** Runs a scheduled function, or a document-created trigger for the document `data`. */
 export async function invokeTrigger(
   trigger: unknown,
   timeMs: number,
-  reference?: DocumentReference,
+  data?: DocumentSnapshot<unknown>,
   params: Record<string, string> = {},
 ): Promise<void> {
   const event = {
     id: randomUUID(),
     time: new Date(timeMs).toISOString(),
-    data: await reference?.get(),
+    data,
     params,
   };
   await (trigger as { run: (event: object) => Promise<void> }).run(event);

@@ -5,7 +5,6 @@ import { write } from 'firebase-functions/logger';
 import type { Dependencies } from './dependencies';
 import { createMessagingGateway } from './gateways/createMessagingGateway';
 import { createSipCallGateway } from './gateways/createSipCallGateway';
-import { createUpiPaymentGateway } from './gateways/createUpiPaymentGateway';
 import { createLogger } from './platform/logger';
 import { parseSettings } from './settings';
 
@@ -19,6 +18,12 @@ export function createProductionDependencies(environment: NodeJS.ProcessEnv): De
     clock: { now: () => Date.now() },
     logger: createLogger(write),
     telephony: { ...createSipCallGateway(settings), ...createMessagingGateway(settings) },
-    paymentGateway: createUpiPaymentGateway(settings),
+    paymentGateway: {
+      // Imported on first use, so that a finder function's cold start loads no shop code.
+      async createPaymentLink(request) {
+        const { createUpiPaymentGateway } = await import('./gateways/createUpiPaymentGateway');
+        return createUpiPaymentGateway(settings).createPaymentLink(request);
+      },
+    },
   };
 }

@@ -47,7 +47,6 @@ export function createTestServer() {
     clock: { now: () => Date.now() + clockOffsetMs },
     logger: createLogger((entry) => logEntries.push(entry)),
   });
-  process.env.GCLOUD_PROJECT = projectId;
   const functions = createFunctions(() => dependencies);
   const idTokens = new Map<string, Promise<string>>();
   let server: FunctionServer;
@@ -98,12 +97,12 @@ export function createTestServer() {
     return contract.output.parse(result);
   }
 
-  function runTrigger(
+  async function runTrigger(
     name: string,
     reference?: DocumentReference,
     params?: Record<string, string>,
   ) {
-    return invokeTrigger(functions[name], dependencies.clock.now(), reference, params);
+    await invokeTrigger(functions[name], dependencies.clock.now(), await reference?.get(), params);
   }
 
   function advanceClock(durationMs: number) {
