@@ -108,6 +108,13 @@ const STATE_STEPS = {
       await finder.postForm('sendMessage', { code, message: 'Hello' });
     await submitField(session, '#message', 'You are blocking gate 2');
   },
+  'body-too-large': async (session) => {
+    const { page } = session;
+    await openTag(session);
+    await page.fill('#message', 'क'.repeat(2000));
+    // `submit()` skips the script's length check, as a browser without JavaScript does.
+    await Promise.all([page.waitForEvent('load'), page.evaluate('document.forms[0].submit()')]);
+  },
   sent: sendPreset,
   replied: async (session) => {
     await session.updateLatestEvent(await sendPreset(session), { replyKey: 'fiveMinutes' });

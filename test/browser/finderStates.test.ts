@@ -24,6 +24,7 @@ const EXPECTED_TEXTS: Record<FinderState, { en: string; hi: string }> = {
   'code-limit': { en: 'Too many wrong codes', hi: 'कई गलत कोड' },
   'message-invalid': { en: 'Write a message, or tap one', hi: 'ऊपर से कोई एक चुनें' },
   'message-limit': { en: 'try again in 60 minutes', hi: '60 मिनट बाद' },
+  'body-too-large': { en: 'too long to send', hi: 'बहुत लंबा है' },
   sent: { en: 'Message sent', hi: 'संदेश चला गया' },
   replied: { en: 'I will be there in 5 minutes', hi: 'बस 5 मिनट' },
   'reply-expired': { en: 'This link has expired', hi: 'लिंक का समय खत्म' },

@@ -72,12 +72,12 @@ export function buildPhoneEntryPage(
         type="tel"
         autocomplete="tel"
         value="${phone}"
-        ${renderInvalidAttributes(errorText)}
+        ${renderInvalidAttributes(errorText) || html`aria-describedby="hint"`}
       />
-      ${renderFieldError(errorText)}
+      ${renderFieldError(errorText) || html`<p id="hint">${texts.phoneHint}</p>`}
       <button class="button filled">${texts.getNumber}</button>
     </form>
-    ${renderHint(mdiSimOutline, texts.phoneHint)}${renderHint(mdiShieldLockOutline, texts.privacyHint)}${renderMessageLink(context, tag, texts.messageInstead)}`;
+    ${renderHint(mdiShieldLockOutline, texts.privacyHint)}${renderMessageLink(context, tag, texts.messageInstead)}`;
   const path = getPhoneEntryPath(tag.code);
   return { context, tag, path, title: texts.callOwner, assetName: 'status', content };
 }

@@ -1,7 +1,7 @@
 import { BRAND_MARK_PATH } from '@dastak/domain/brandMark';
 import { getOtherLanguage, LANGUAGE_NAMES } from '@dastak/domain/language';
 import { CATEGORY_NAMES, type TagCategory } from '@dastak/domain/tags/tag';
-import { mdiBagSuitcase, mdiCar, mdiHome, mdiKeyVariant, mdiPaw, mdiTag } from '@mdi/js';
+import { mdiBagSuitcase, mdiCar, mdiHome, mdiKeyVariant, mdiLock, mdiPaw, mdiTag } from '@mdi/js';
 import { Html, html } from './html';
 import { buildPageUrl, type Page, type PageContext, type PublicTag } from './page';
 import { PAGE_ASSETS } from './pageAssets';
@@ -54,7 +54,7 @@ export function renderDocument(page: Page): string {
       ${new Html(`<style>${style}</style>`)}${renderHeader(page)}
       <main>${page.content}</main>
       <footer>
-        ${texts.numbersHidden}
+        ${renderIcon(mdiLock)}${texts.numbersHidden}
         <a href="${buildPageUrl(context, 'showPrivacyPage')}">${texts.privacy}</a>
       </footer>
       ${script !== '' && new Html(`<script type="module">${script}</script>`)}

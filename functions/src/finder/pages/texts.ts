@@ -27,8 +27,8 @@ const ENGLISH_TEXTS = {
   messageNotSent: 'Your message was not sent.',
 
   sentTitle: 'Message sent',
-  sent: 'If the owner replies, you will see it here.',
-  sentWithLocation: 'Sent with your approximate location',
+  sent: 'A reply will appear here.',
+  sentWithLocation: 'With approximate location',
   sentWithoutLocation: 'We could not get your location, so the message went without it.',
   owner: 'Owner',
   checkForReply: 'Check for a reply',
@@ -68,7 +68,8 @@ const ENGLISH_TEXTS = {
   getNewNumber: 'Get a new number',
 
   suspendedTitle: 'This tag is not active',
-  suspended: 'Its owner has turned it off, so it takes no messages or calls.',
+  suspended:
+    'Its owner has turned it off. If you found a lost item, hand it to a help desk or the police.',
   unknownTitle: 'Unknown tag',
   unknown: 'No tag has this code. Check the code printed under the QR.',
   unlinkedTitle: 'This sticker is not linked yet',
@@ -118,7 +119,7 @@ const HINDI_TEXTS: typeof ENGLISH_TEXTS = {
   messageNotSent: 'आपका संदेश नहीं गया।',
 
   sentTitle: 'संदेश चला गया',
-  sent: 'मालिक का जवाब आया तो यहीं दिखेगा।',
+  sent: 'जवाब आएगा तो यहीं दिखेगा।',
   sentWithLocation: 'अनुमानित लोकेशन के साथ भेजा',
   sentWithoutLocation: 'आपकी लोकेशन नहीं मिली, इसलिए संदेश उसके बिना गया।',
   owner: 'मालिक',
@@ -159,7 +160,7 @@ const HINDI_TEXTS: typeof ENGLISH_TEXTS = {
   getNewNumber: 'नया नंबर पाएँ',
 
   suspendedTitle: 'यह टैग चालू नहीं है',
-  suspended: 'मालिक ने इसे बंद किया है, इसलिए संदेश या कॉल नहीं जा सकती।',
+  suspended: 'मालिक ने इसे बंद किया है। खोया सामान मिला हो तो हेल्प डेस्क या पुलिस को दे दें।',
   unknownTitle: 'अनजान टैग',
   unknown: 'इस कोड का कोई टैग नहीं है। QR के नीचे छपा कोड जाँच लें।',
   unlinkedTitle: 'यह स्टिकर अभी जुड़ा नहीं है',

@@ -13,8 +13,8 @@ body {
   background: var(--background);
   color: var(--onSurface);
   font:
-    1rem/1.5 system-ui,
-    Roboto,
+    1rem/1.5 Roboto,
+    system-ui,
     sans-serif;
   word-break: break-word;
   color-scheme: light dark;
@@ -27,6 +27,7 @@ svg {
 }
 a {
   color: var(--primary);
+  text-underline-offset: 5px;
 }
 header,
 main {
@@ -91,6 +92,10 @@ footer {
   flex-wrap: wrap;
   justify-content: center;
   color: var(--onSurfaceVariant);
+}
+footer svg {
+  width: 18px;
+  margin-right: 8px;
 }
 footer a {
   padding: 12px;

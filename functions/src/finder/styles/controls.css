@@ -39,8 +39,13 @@
   font: inherit;
   font-size: 1.25rem;
 }
-[aria-invalid] {
+.field:focus {
+  border-color: var(--primary);
+  outline: 1px solid var(--primary);
+}
+.field[aria-invalid] {
   border-color: var(--error);
+  outline-color: var(--error);
 }
 .error {
   margin-bottom: 8px;

@@ -39,6 +39,9 @@ h2 {
   flex: 1;
   font-weight: 700;
 }
+#message {
+  resize: vertical;
+}
 #counter {
   margin: 0;
 }

@@ -5,8 +5,9 @@ h2 {
   font-size: 1.5rem;
 }
 .summary {
-  padding: 16px 8px 24px;
+  padding: 24px 8px;
   text-align: center;
+  text-wrap: balance;
 }
 .summary svg {
   display: block;
@@ -39,6 +40,9 @@ label {
   display: block;
   margin-bottom: 8px;
   font-weight: 700;
+}
+#hint {
+  color: var(--hint);
 }
 form .button {
   margin-top: 16px;
