@@ -8,7 +8,9 @@ type ArgumentParser<Value> = (input: string) => Value;
 /** The parser ignores case, spaces and hyphens, so each spelling of an identifier is the same key. */
 function createIdentifierParser(pattern: RegExp, expectedForm: string): ArgumentParser<string> {
   return (input) => {
-    const identifier = normalizeDigits(input).toUpperCase().replace(/[\s\p{Pd}]/gu, '');
+    const identifier = normalizeDigits(input)
+      .toUpperCase()
+      .replace(/[\s\p{Pd}]/gu, '');
     if (!pattern.test(identifier)) throw new InvalidArgumentError(`Expected ${expectedForm}.`);
     return identifier;
   };
@@ -26,7 +28,10 @@ export const parseTrackingNumber = createIdentifierParser(
   /^[\dA-Z]{6,35}$/,
   '6 to 35 letters and digits',
 );
-export const parseBatchId = createIdentifierParser(/^[\dA-Z]{1,40}$/, 'the id that "batch create" printed');
+export const parseBatchId = createIdentifierParser(
+  /^[\dA-Z]{1,40}$/,
+  'the id that "batch create" printed',
+);
 
 export function createCountParser(maxCount: number): ArgumentParser<number> {
   return (input) => {
@@ -55,7 +60,7 @@ export function parseBaseUrl(input: string): string {
  * or as the scan URL that a barcode reader types.
  */
 export function parseTagCodes(input: string): string[] {
-  const text = input.replace(/https?:\S*\/scanTag\//gi, '');
+  const text = input.replace(/https?:\S*?\/scanTag\//gi, '');
   const entries = text.match(/[^\s,;]{4}\s[^\s,;]{4}(?![^\s,;])|[^\s,;]+/g) ?? [];
   return entries.map((entry) => {
     const result = tagCodeSchema.safeParse(entry);

@@ -29,11 +29,16 @@ function addPrintOptions(command: Command): Command {
         .argParser(parseBaseUrl)
         .makeOptionMandatory(),
     )
-    .addOption(new Option('--size <size>', 'the sticker size').choices(PRINT_SIZES).default('luggage'));
+    .addOption(
+      new Option('--size <size>', 'the sticker size').choices(PRINT_SIZES).default('luggage'),
+    );
 }
 
 /** Creates the file before `write` runs, so that a bad path changes nothing. A failure removes it. */
-async function writeNewFile(path: string, write: (output: Writable) => Promise<void>): Promise<void> {
+async function writeNewFile(
+  path: string,
+  write: (output: Writable) => Promise<void>,
+): Promise<void> {
   const file = await open(path, 'wx');
   try {
     await write(file.createWriteStream());

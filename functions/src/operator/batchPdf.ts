@@ -1,6 +1,10 @@
 import { Readable, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { computeTagHeight, PRINT_WIDTHS_MM, type PrintSize } from '@dastak/domain/stickers/tagArtwork';
+import {
+  computeTagHeight,
+  PRINT_WIDTHS_MM,
+  type PrintSize,
+} from '@dastak/domain/stickers/tagArtwork';
 import type { ProgressListener } from '../orders/stickerBatches';
 import { drawCutMarks, drawTag, type TagPlacement } from '../stickers/print/drawTag';
 import { createPrintDocument, drawTextLine, POINTS_PER_MM } from '../stickers/print/printDocument';
@@ -32,16 +36,25 @@ function computeOffsetsMm(pageLengthMm: number, marginMm: number, cellLengthMm: 
 
 function computePlacements(widthMm: number): TagPlacement[] {
   const columnOffsetsMm = computeOffsetsMm(PAGE_WIDTH_MM, SIDE_MARGIN_MM, widthMm);
-  return computeOffsetsMm(PAGE_HEIGHT_MM, VERTICAL_MARGIN_MM, computeTagHeight(widthMm)).flatMap((yMm) =>
-    columnOffsetsMm.map((xMm) => ({ xMm, yMm, widthMm })),
+  return computeOffsetsMm(PAGE_HEIGHT_MM, VERTICAL_MARGIN_MM, computeTagHeight(widthMm)).flatMap(
+    (yMm) => columnOffsetsMm.map((xMm) => ({ xMm, yMm, widthMm })),
   );
 }
 
 /** Yields the bytes page by page, so that a page is drawn only when the previous ones are written. */
-async function* generatePdf({ batchId, tagCodes, publicBaseUrl, size, onProgress }: BatchPdf): AsyncGenerator<Buffer> {
+async function* generatePdf({
+  batchId,
+  tagCodes,
+  publicBaseUrl,
+  size,
+  onProgress,
+}: BatchPdf): AsyncGenerator<Buffer> {
   const placements = computePlacements(PRINT_WIDTHS_MM[size]);
   const pageCount = Math.ceil(tagCodes.length / placements.length);
-  const document = createPrintDocument({ autoFirstPage: false, info: { Title: `Batch ${batchId}` } });
+  const document = createPrintDocument({
+    autoFirstPage: false,
+    info: { Title: `Batch ${batchId}` },
+  });
 
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
     const startIndex = pageIndex * placements.length;

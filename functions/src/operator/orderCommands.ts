@@ -2,7 +2,12 @@ import { isCancellable, ORDER_STATUSES, type OrderStatus } from '@dastak/domain/
 import { Option, type Command } from 'commander';
 import { deliverOrder, shipOrder } from '../orders/fulfilment';
 import { findOrder, listOrders, listOrdersWithRefundDue } from '../orders/orderQueries';
-import { buildCancellation, updateOrder, type OrderContext, type StoredOrder } from '../orders/orders';
+import {
+  buildCancellation,
+  updateOrder,
+  type OrderContext,
+  type StoredOrder,
+} from '../orders/orders';
 import { confirmPayment, recordRefund, type Transfer } from '../orders/payments';
 import {
   createCountParser,
@@ -31,12 +36,19 @@ interface TransferOptions {
 }
 
 function addOrderCommand(orders: Command, name: string, description: string): Command {
-  return orders.command(name).description(description).argument('<order>', 'the order number', parseOrderNumber);
+  return orders
+    .command(name)
+    .description(description)
+    .argument('<order>', 'the order number', parseOrderNumber);
 }
 
 function addTransferOptions(command: Command): Command {
   return command
-    .requiredOption('--reference <utr>', 'the transaction reference in the bank statement', parseTransactionReference)
+    .requiredOption(
+      '--reference <utr>',
+      'the transaction reference in the bank statement',
+      parseTransactionReference,
+    )
     .requiredOption('--amount <rupees>', 'the amount in the bank statement', parseAmountPaise);
 }
 
@@ -55,7 +67,10 @@ function cancelOrder(context: OrderContext, orderId: string): Promise<StoredOrde
   });
 }
 
-export function addOrderCommands(orders: Command, { getContext, printLine, stderr }: OperatorSession): void {
+export function addOrderCommands(
+  orders: Command,
+  { getContext, printLine, stderr }: OperatorSession,
+): void {
   /** Builds a command's action, which prints the order as `change` leaves it. */
   function createAction<Options>(
     change: (context: OrderContext, orderId: string, options: Options) => Promise<StoredOrder>,
@@ -71,19 +86,28 @@ export function addOrderCommands(orders: Command, { getContext, printLine, stder
     .command('list')
     .description('list orders, newest first')
     .addOption(new Option('--status <status>', 'only this status').choices(ORDER_STATUSES))
-    .addOption(new Option('--refund-due', 'only orders with a refund due, by amount').conflicts('status'))
-    .option('--limit <count>', 'the most to list', createCountParser(MAX_LIST_LIMIT), DEFAULT_LIST_LIMIT)
+    .addOption(
+      new Option('--refund-due', 'only orders with a refund due, by amount').conflicts('status'),
+    )
+    .option(
+      '--limit <count>',
+      'the most to list',
+      createCountParser(MAX_LIST_LIMIT),
+      DEFAULT_LIST_LIMIT,
+    )
     .action(async ({ status, refundDue, limit }: ListOptions) => {
       const listedOrders = refundDue
         ? await listOrdersWithRefundDue(getContext(), limit)
         : await listOrders(getContext(), { status, maxCount: limit });
       for (const order of listedOrders) printLine(formatOrderLine(order));
       if (listedOrders.length === 0) stderr.write('No orders\n');
-      if (listedOrders.length === limit) stderr.write(`Stopped at --limit ${limit}; more may exist\n`);
+      if (listedOrders.length === limit)
+        stderr.write(`Stopped at --limit ${limit}; more may exist\n`);
     });
 
   addOrderCommand(orders, 'show', 'print the items and the address').action(
-    async (orderNumber: string) => printLine(formatOrderDetails(await findOrder(getContext(), orderNumber))),
+    async (orderNumber: string) =>
+      printLine(formatOrderDetails(await findOrder(getContext(), orderNumber))),
   );
 
   addTransferOptions(addOrderCommand(orders, 'confirm-payment', 'record money received'))
@@ -101,15 +125,25 @@ export function addOrderCommands(orders: Command, { getContext, printLine, stder
     .requiredOption('--codes <codes...>', 'the code or scan URL of every sticker in the parcel')
     .action(
       createAction((context, orderId, { tracking, codes }: { tracking: string; codes: string[] }) =>
-        shipOrder(context, { orderId, trackingNo: tracking, tagCodes: parseTagCodes(codes.join(' ')) }),
+        shipOrder(context, {
+          orderId,
+          trackingNo: tracking,
+          tagCodes: parseTagCodes(codes.join(' ')),
+        }),
       ),
     );
 
-  addOrderCommand(orders, 'deliver', 'mark a shipped order delivered').action(createAction(deliverOrder));
+  addOrderCommand(orders, 'deliver', 'mark a shipped order delivered').action(
+    createAction(deliverOrder),
+  );
 
-  addOrderCommand(orders, 'cancel', 'cancel an order that is not shipped').action(createAction(cancelOrder));
+  addOrderCommand(orders, 'cancel', 'cancel an order that is not shipped').action(
+    createAction(cancelOrder),
+  );
 
-  addTransferOptions(addOrderCommand(orders, 'refund', 'record money returned to the buyer')).action(
+  addTransferOptions(
+    addOrderCommand(orders, 'refund', 'record money returned to the buyer'),
+  ).action(
     createAction((context, orderId, options: TransferOptions) =>
       recordRefund(context, buildTransfer(orderId, options)),
     ),

@@ -1,6 +1,11 @@
 import { formatMobileNumber } from '@dastak/domain/phoneNumber';
 import { formatPaise } from '@dastak/domain/shop/money';
-import { countStickers, formatOrderNumber, isAwaitingPayment, isShippable } from '@dastak/domain/shop/order';
+import {
+  countStickers,
+  formatOrderNumber,
+  isAwaitingPayment,
+  isShippable,
+} from '@dastak/domain/shop/order';
 import type { StoredOrder } from '../orders/orders';
 
 const DATE_FORMAT = new Intl.DateTimeFormat('en-IN', {
@@ -36,12 +41,19 @@ export function formatOrderLine(order: StoredOrder): string {
 export function formatOrderDetails(order: StoredOrder): string {
   const { address, trackingNo, refundedPaise } = order;
   const addressLines = address
-    ? [address.name, address.line1, `${address.city} ${address.pin}`, formatMobileNumber(address.phone)]
+    ? [
+        address.name,
+        address.line1,
+        `${address.city} ${address.pin}`,
+        formatMobileNumber(address.phone),
+      ]
     : ['erased with the account'];
   return [
     formatOrderLine(order),
     'Items:',
-    ...order.items.map(({ qty, name, pricePaise }) => `  ${qty} x ${name.en} at ${formatPaise(pricePaise)}`),
+    ...order.items.map(
+      ({ qty, name, pricePaise }) => `  ${qty} x ${name.en} at ${formatPaise(pricePaise)}`,
+    ),
     `Shipping: ${formatPaise(order.shippingPaise)}`,
     'Address:',
     ...addressLines.map((line) => `  ${line}`),

@@ -12,7 +12,10 @@ async function readCatalogue(path: string): Promise<Catalogue> {
   }
 }
 
-export function addProductCommands(products: Command, { getContext, printLine }: OperatorSession): void {
+export function addProductCommands(
+  products: Command,
+  { getContext, printLine }: OperatorSession,
+): void {
   products
     .command('load')
     .description('replace the catalogue; a product that the file omits is taken off sale')
@@ -21,7 +24,9 @@ export function addProductCommands(products: Command, { getContext, printLine }:
       const catalogue = await readCatalogue(path);
       const omittedIds = await replaceCatalogue(getContext(), catalogue);
       for (const [id, { name, pricePaise, active }] of catalogue)
-        printLine(`${id}: ${name.en}, ${formatPaise(pricePaise)}, ${active ? 'on sale' : 'off sale'}`);
+        printLine(
+          `${id}: ${name.en}, ${formatPaise(pricePaise)}, ${active ? 'on sale' : 'off sale'}`,
+        );
       for (const id of omittedIds) printLine(`${id}: not in the file, taken off sale`);
     });
 }

@@ -8,7 +8,10 @@ function createProgram({ stdout, stderr, openProject }: OperatorEnvironment): Co
   const program = new Command('operator')
     .description('Runs the Dastak shop. Usage: npm run operator -- --project <id> <command>')
     .addOption(new Option('--project <id>', 'the Firebase project to act on').env('DASTAK_PROJECT'))
-    .configureOutput({ writeOut: (text) => stdout.write(text), writeErr: (text) => stderr.write(text) })
+    .configureOutput({
+      writeOut: (text) => stdout.write(text),
+      writeErr: (text) => stderr.write(text),
+    })
     .configureHelp({ showGlobalOptions: true })
     .exitOverride();
 

@@ -53,9 +53,17 @@ export function AddressFields({ form }: { form: CheckoutForm }): ReactElement {
   return (
     <>
       <LastAddressOffer form={form} />
-      <FormTextField control={control} {...getNextFieldProps('line1')} name="address.name" label={t('shop.name')} autoComplete="name" autoCapitalize="words" />
       <FormTextField
-        control={control} {...getNextFieldProps('city')}
+        control={control}
+        {...getNextFieldProps('line1')}
+        name="address.name"
+        label={t('shop.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        {...getNextFieldProps('city')}
         name="address.line1"
         label={t('shop.line1')}
         hint={t('shop.line1Hint')}
@@ -64,15 +72,28 @@ export function AddressFields({ form }: { form: CheckoutForm }): ReactElement {
         multiline
       />
       <FormTextField
-        control={control} {...getNextFieldProps('pin')}
+        control={control}
+        {...getNextFieldProps('pin')}
         name="address.city"
         label={t('shop.city')}
         autoComplete="postal-address-locality"
         textContentType="addressCity"
         autoCapitalize="words"
       />
-      <FormTextField control={control} {...getNextFieldProps('phone')} name="address.pin" label={t('shop.pin')} autoComplete="postal-code" keyboardType="number-pad" />
-      <FormPhoneField control={control} name="address.phone" label={t('shop.phone')} hint={t('shop.phoneHint')} />
+      <FormTextField
+        control={control}
+        {...getNextFieldProps('phone')}
+        name="address.pin"
+        label={t('shop.pin')}
+        autoComplete="postal-code"
+        keyboardType="number-pad"
+      />
+      <FormPhoneField
+        control={control}
+        name="address.phone"
+        label={t('shop.phone')}
+        hint={t('shop.phoneHint')}
+      />
     </>
   );
 }

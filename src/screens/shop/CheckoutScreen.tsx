@@ -40,7 +40,12 @@ interface PriceChangeDialogProps {
   onDismiss: () => void;
 }
 
-function PriceChangeDialog({ oldTotalPaise, newTotalPaise, onAccept, onDismiss }: PriceChangeDialogProps): ReactElement {
+function PriceChangeDialog({
+  oldTotalPaise,
+  newTotalPaise,
+  onAccept,
+  onDismiss,
+}: PriceChangeDialogProps): ReactElement {
   const { t } = useTranslation();
   const newAmount = formatPaise(newTotalPaise);
   return (
@@ -50,7 +55,10 @@ function PriceChangeDialog({ oldTotalPaise, newTotalPaise, onAccept, onDismiss }
       onDismiss={onDismiss}
     >
       <ActionButton variant="tonal" label={t('common.cancel')} onPress={onDismiss} />
-      <ActionButton label={t('shop.acceptPrice', { amount: newAmount })} onPress={() => onAccept(newTotalPaise)} />
+      <ActionButton
+        label={t('shop.acceptPrice', { amount: newAmount })}
+        onPress={() => onAccept(newTotalPaise)}
+      />
     </AppDialog>
   );
 }

@@ -23,7 +23,12 @@ export function FreeShippingMeter({ subtotalPaise }: { subtotalPaise: number }):
     <View style={{ backgroundColor: colors[roles.container] }}>
       <View style={styles.message}>
         <AppIcon name={isFree ? 'truck-check-outline' : 'truck-outline'} color={roles.text} />
-        <AppText aria-live="polite" variant="labelLarge" color={roles.text} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <AppText
+          aria-live="polite"
+          variant="labelLarge"
+          color={roles.text}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {isFree ? t('shop.freeShippingReached') : gapText}
         </AppText>
       </View>

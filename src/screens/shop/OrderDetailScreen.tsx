@@ -1,7 +1,12 @@
 import { formatMobileNumber } from '@dastak/domain/phoneNumber';
 import type { Address } from '@dastak/domain/shop/address';
 import { cancelOrderContract } from '@dastak/domain/shop/contracts';
-import { formatOrderNumber, isAwaitingPayment, isCancellable, type Order } from '@dastak/domain/shop/order';
+import {
+  formatOrderNumber,
+  isAwaitingPayment,
+  isCancellable,
+  type Order,
+} from '@dastak/domain/shop/order';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,16 +42,32 @@ function TrackingNumberCard({ trackingNo }: { trackingNo: string }): ReactElemen
 
   return (
     <Card>
-      <PressableArea aria-label={t('orders.copyTrackingNumber', { trackingNo })} onPress={copyTrackingNumber}>
-        <ListRow title={trackingNo} subtitle={t('orders.trackingNumber')} icon="barcode" trailing={<AppIcon name="content-copy" />} />
+      <PressableArea
+        aria-label={t('orders.copyTrackingNumber', { trackingNo })}
+        onPress={copyTrackingNumber}
+      >
+        <ListRow
+          title={trackingNo}
+          subtitle={t('orders.trackingNumber')}
+          icon="barcode"
+          trailing={<AppIcon name="content-copy" />}
+        />
       </PressableArea>
     </Card>
   );
 }
 
-function AddressRow({ address: { name, line1, city, pin, phone } }: { address: Address }): ReactElement {
+function AddressRow({
+  address: { name, line1, city, pin, phone },
+}: {
+  address: Address;
+}): ReactElement {
   return (
-    <ListRow icon="map-marker-outline" title={name} subtitle={`${line1}\n${city} ${pin}\n${formatMobileNumber(phone)}`} />
+    <ListRow
+      icon="map-marker-outline"
+      title={name}
+      subtitle={`${line1}\n${city} ${pin}\n${formatMobileNumber(phone)}`}
+    />
   );
 }
 
@@ -122,7 +143,9 @@ function OrderDetailContent({ order }: { order: WithId<Order> }): ReactElement {
 export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactElement {
   const { t } = useTranslation();
   const { orderId } = route.params;
-  const orderList = useLiveList(useCallback((scope: OwnerScope) => getOrderSource(scope, orderId), [orderId]));
+  const orderList = useLiveList(
+    useCallback((scope: OwnerScope) => getOrderSource(scope, orderId), [orderId]),
+  );
   const [order] = orderList.items;
   // The rules deny reading an order that does not exist, so the list fails and is never empty.
   return (

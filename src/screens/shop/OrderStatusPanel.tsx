@@ -27,7 +27,9 @@ export function OrderStatusPanel({ order }: { order: Order }): ReactElement {
           </AppText>
         </View>
         <AppText>{t(`orders.stateBodies.${state}`, { amount })}</AppText>
-        {state === 'shipped' && order.method === 'cod' && <AppText>{t('orders.cashReminder', { amount })}</AppText>}
+        {state === 'shipped' && order.method === 'cod' && (
+          <AppText>{t('orders.cashReminder', { amount })}</AppText>
+        )}
         <AppText selectable variant="bodyMedium" color="onSurfaceVariant">
           {t('orders.number', { orderNumber: formatOrderNumber(order.orderNumber) })}
         </AppText>
@@ -41,10 +43,15 @@ export function OrderStatusPanel({ order }: { order: Order }): ReactElement {
         />
       )}
       {order.refundedPaise > 0 && (
-        <InlineNotice tone="success" text={t('orders.refunded', { amount: formatPaise(order.refundedPaise) })} />
+        <InlineNotice
+          tone="success"
+          text={t('orders.refunded', { amount: formatPaise(order.refundedPaise) })}
+        />
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ title: { flexDirection: 'row', alignItems: 'center', gap: 12 } });
+const styles = StyleSheet.create({
+  title: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+});

@@ -20,13 +20,22 @@ function ItemRow({ item: { picture, name, qty, pricePaise } }: { item: OrderItem
       <ProductPicture name={picture} size={THUMBNAIL_SIZE} />
       <View style={styles.texts}>
         <AppText variant="titleMedium">{name[language]}</AppText>
-        <AmountRow label={`${qty} × ${formatPaise(pricePaise)}`} value={formatPaise(qty * pricePaise)} />
+        <AmountRow
+          label={`${qty} × ${formatPaise(pricePaise)}`}
+          value={formatPaise(qty * pricePaise)}
+        />
       </View>
     </View>
   );
 }
 
-export function OrderSummary({ items, totals }: { items: OrderItem[]; totals: Totals }): ReactElement {
+export function OrderSummary({
+  items,
+  totals,
+}: {
+  items: OrderItem[];
+  totals: Totals;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <Card>
@@ -35,7 +44,11 @@ export function OrderSummary({ items, totals }: { items: OrderItem[]; totals: To
       ))}
       <View style={styles.totals}>
         <SubtotalAndShipping totals={totals} />
-        <AmountRow variant="titleLarge" label={t('shop.total')} value={formatPaise(totals.totalPaise)} />
+        <AmountRow
+          variant="titleLarge"
+          label={t('shop.total')}
+          value={formatPaise(totals.totalPaise)}
+        />
       </View>
     </Card>
   );

@@ -9,11 +9,13 @@ import { SPACING, useAppTheme } from '@/theme/theme';
 
 const MARKER_SIZE = 28;
 
-type Step = { status: OrderStatus; time: number } | { status: 'paid' | 'shipped' | 'delivered'; time: null };
+type Step =
+  { status: OrderStatus; time: number } | { status: 'paid' | 'shipped' | 'delivered'; time: null };
 
 /** The steps taken, then those to come. A cancelled order has none to come. */
 function listSteps(order: Order): Step[] {
-  const paymentSteps: Step[] = order.method === 'online' ? [{ status: 'paid', time: order.paidAt }] : [];
+  const paymentSteps: Step[] =
+    order.method === 'online' ? [{ status: 'paid', time: order.paidAt }] : [];
   const steps: Step[] = [
     { status: 'placed', time: order.createdAt },
     ...paymentSteps,
@@ -21,12 +23,17 @@ function listSteps(order: Order): Step[] {
     { status: 'delivered', time: order.deliveredAt },
   ];
   if (order.cancelledAt === null) return steps;
-  return [...steps.filter(({ time }) => time !== null), { status: 'cancelled', time: order.cancelledAt }];
+  return [
+    ...steps.filter(({ time }) => time !== null),
+    { status: 'cancelled', time: order.cancelledAt },
+  ];
 }
 
 function StepMarker({ step }: { step: Step }): ReactElement {
-  if (step.time === null) return <AppIcon name="circle-outline" color="outline" size={MARKER_SIZE} />;
-  if (step.status === 'cancelled') return <AppIcon name="close-circle" color="error" size={MARKER_SIZE} />;
+  if (step.time === null)
+    return <AppIcon name="circle-outline" color="outline" size={MARKER_SIZE} />;
+  if (step.status === 'cancelled')
+    return <AppIcon name="close-circle" color="error" size={MARKER_SIZE} />;
   return <AppIcon name="check-circle" size={MARKER_SIZE} />;
 }
 
@@ -48,7 +55,9 @@ function StepRow({ step, nextStep }: { step: Step; nextStep?: Step }): ReactElem
           <AppText variant="titleMedium">{t(`orders.states.${step.status}`)}</AppText>
         )}
         <AppText variant="bodyMedium" color="hint">
-          {step.time === null ? t('orders.notYet') : `${formatDay(step.time)}, ${formatTime(step.time)}`}
+          {step.time === null
+            ? t('orders.notYet')
+            : `${formatDay(step.time)}, ${formatTime(step.time)}`}
         </AppText>
       </View>
     </View>

@@ -33,11 +33,16 @@ function OrderCard({ order }: { order: WithId<Order> }): ReactElement {
   const name = firstItem?.name[language];
   return (
     <Card>
-      <PressableArea onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })} style={styles.card}>
+      <PressableArea
+        onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+        style={styles.card}
+      >
         {firstItem && <ProductPicture name={firstItem.picture} size={THUMBNAIL_SIZE} />}
         <View style={styles.texts}>
           <AppText variant="titleLarge">
-            {otherItems.length === 0 ? name : t('orders.moreItems', { name, otherCount: otherItems.length })}
+            {otherItems.length === 0
+              ? name
+              : t('orders.moreItems', { name, otherCount: otherItems.length })}
           </AppText>
           <AppText variant="bodyMedium" color="onSurfaceVariant">
             {`${formatPaise(order.totalPaise)} · ${formatDay(order.createdAt)}`}
@@ -73,7 +78,11 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>): ReactElemen
         layout="cards"
         renderItem={(order) => <OrderCard order={order} />}
         emptyState={
-          <EmptyState icon="package-variant-closed" title={t('orders.emptyTitle')} body={t('orders.emptyBody')}>
+          <EmptyState
+            icon="package-variant-closed"
+            title={t('orders.emptyTitle')}
+            body={t('orders.emptyBody')}
+          >
             <ActionButton
               icon="shopping-outline"
               label={t('orders.goToShop')}

@@ -21,7 +21,11 @@ interface PaymentCodeDialogProps {
   onDismiss: () => void;
 }
 
-function PaymentCodeDialog({ paymentUrl, totalPaise, onDismiss }: PaymentCodeDialogProps): ReactElement {
+function PaymentCodeDialog({
+  paymentUrl,
+  totalPaise,
+  onDismiss,
+}: PaymentCodeDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
     <AppDialog
@@ -29,7 +33,12 @@ function PaymentCodeDialog({ paymentUrl, totalPaise, onDismiss }: PaymentCodeDia
       body={t('orders.scanToPayBody', { amount: formatPaise(totalPaise) })}
       onDismiss={onDismiss}
     >
-      <View accessible role="img" aria-label={t('orders.paymentCodeLabel')} style={styles.quietZone}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('orders.paymentCodeLabel')}
+        style={styles.quietZone}
+      >
         <QRCode value={paymentUrl} size={QR_SIZE} />
       </View>
       <ActionButton variant="tonal" label={t('common.close')} onPress={onDismiss} />
@@ -45,7 +54,9 @@ export function PaymentActions({ order }: { order: WithId<Order> }): ReactElemen
   const [unopenedUrl, setUnopenedUrl] = useState<string | null>(null);
   const isReported = order.paymentReportedAt !== null;
   const payment = useAction(async () => {
-    const { paymentUrl } = await callFunction(scope, createPaymentLinkContract, { orderId: order.id });
+    const { paymentUrl } = await callFunction(scope, createPaymentLinkContract, {
+      orderId: order.id,
+    });
     await scope.device.links.open(paymentUrl).catch(() => setUnopenedUrl(paymentUrl));
   });
   const report = useAction(() => callFunction(scope, reportPaymentContract, { orderId: order.id }));
@@ -69,7 +80,11 @@ export function PaymentActions({ order }: { order: WithId<Order> }): ReactElemen
         />
       )}
       {unopenedUrl !== null && (
-        <PaymentCodeDialog paymentUrl={unopenedUrl} totalPaise={order.totalPaise} onDismiss={() => setUnopenedUrl(null)} />
+        <PaymentCodeDialog
+          paymentUrl={unopenedUrl}
+          totalPaise={order.totalPaise}
+          onDismiss={() => setUnopenedUrl(null)}
+        />
       )}
     </View>
   );
@@ -77,5 +92,10 @@ export function PaymentActions({ order }: { order: WithId<Order> }): ReactElemen
 
 const styles = StyleSheet.create({
   actions: { gap: SPACING.sm },
-  quietZone: { alignSelf: 'center', padding: SPACING.lg, borderRadius: RADIUS.control, backgroundColor: 'white' },
+  quietZone: {
+    alignSelf: 'center',
+    padding: SPACING.lg,
+    borderRadius: RADIUS.control,
+    backgroundColor: 'white',
+  },
 });

@@ -13,7 +13,11 @@ interface PaymentMethodFieldProps {
   cashRefusal: ErrorCode | null;
 }
 
-export function PaymentMethodField({ method, onChange, cashRefusal }: PaymentMethodFieldProps): ReactElement {
+export function PaymentMethodField({
+  method,
+  onChange,
+  cashRefusal,
+}: PaymentMethodFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('shop.paymentSection')}>

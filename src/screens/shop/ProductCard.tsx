@@ -26,10 +26,18 @@ function QuantityStepper({ name, qty, onChange }: QuantityProps & { name: string
   const isAtMaximum = qty >= MAX_QUANTITY;
   return (
     <View style={[styles.stepper, { backgroundColor: useAppTheme().colors.primaryContainer }]}>
-      <PressableArea aria-label={t('shop.decrease', { name })} onPress={() => onChange(qty - 1)} style={styles.step}>
+      <PressableArea
+        aria-label={t('shop.decrease', { name })}
+        onPress={() => onChange(qty - 1)}
+        style={styles.step}
+      >
         <AppIcon name={qty === 1 ? 'trash-can-outline' : 'minus'} />
       </PressableArea>
-      <AppText aria-label={t('shop.quantity', { name, qty })} aria-live="polite" variant="titleLarge">
+      <AppText
+        aria-label={t('shop.quantity', { name, qty })}
+        aria-live="polite"
+        variant="titleLarge"
+      >
         {qty}
       </AppText>
       <PressableArea
@@ -44,7 +52,11 @@ function QuantityStepper({ name, qty, onChange }: QuantityProps & { name: string
   );
 }
 
-export function ProductCard({ product, qty, onChange }: QuantityProps & { product: Product }): ReactElement {
+export function ProductCard({
+  product,
+  qty,
+  onChange,
+}: QuantityProps & { product: Product }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const name = product.name[language];
@@ -91,7 +103,13 @@ const styles = StyleSheet.create({
   content: { padding: SPACING.md, gap: 12 },
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   texts: { flex: 1, gap: 2 },
-  purchase: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
+  purchase: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
   add: { minWidth: CONTROL_WIDTH },
   stepper: {
     minWidth: CONTROL_WIDTH,
@@ -100,6 +118,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     borderRadius: RADIUS.control,
   },
-  step: { width: TARGET_SIZE.control, height: TARGET_SIZE.control, alignItems: 'center', justifyContent: 'center' },
+  step: {
+    width: TARGET_SIZE.control,
+    height: TARGET_SIZE.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   limit: { textAlign: 'right' },
 });

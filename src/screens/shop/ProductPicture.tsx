@@ -36,7 +36,16 @@ function CodePanel({ x, y, size }: { x: number; y: number; size: number }): Reac
 function Sticker({ transform }: { transform: string }): ReactElement {
   return (
     <G transform={transform}>
-      <Rect x={-15} y={-21} width={30} height={42} rx={4} fill={YELLOW} stroke={DARK_YELLOW} strokeWidth={0.8} />
+      <Rect
+        x={-15}
+        y={-21}
+        width={30}
+        height={42}
+        rx={4}
+        fill={YELLOW}
+        stroke={DARK_YELLOW}
+        strokeWidth={0.8}
+      />
       <Path d="M-9-16H9M-6 16H6" stroke={INK} strokeWidth={1.8} strokeLinecap="round" />
       <CodePanel x={0} y={0} size={23} />
     </G>
@@ -49,7 +58,10 @@ const DRAWINGS: Record<ProductPictureName, ReactElement> = {
     <>
       <Rect x={13} y={62} width={13} height={16} rx={4} fill={TYRE} />
       <Rect x={56} y={62} width={13} height={16} rx={4} fill={TYRE} />
-      <Path d="M23 20h36q5 0 6 4l5 19q4 2 4 7v16q0 4-4 4H12q-4 0-4-4V50q0-5 4-7l5-19q1-4 6-4z" fill={BLUE} />
+      <Path
+        d="M23 20h36q5 0 6 4l5 19q4 2 4 7v16q0 4-4 4H12q-4 0-4-4V50q0-5 4-7l5-19q1-4 6-4z"
+        fill={BLUE}
+      />
       <Path d="M23 25h36l5 17H18z" fill={GLASS} />
       <Rect x={22} y={31} width={7} height={9} rx={1.5} fill={YELLOW} />
       <Circle cx={19} cy={54} r={5} fill="white" />
@@ -60,7 +72,11 @@ const DRAWINGS: Record<ProductPictureName, ReactElement> = {
   keys: (
     <>
       <G transform="rotate(28 42 28)">
-        <Path d="M42 30a12 12 0 0 1 4 23.3V80l-4 5-4-4v-4l3-3-3-3 3-3-3-3V53.3A12 12 0 0 1 42 30zm0 4a3.5 3.5 0 1 0 0 7 3.5 3.5 0 0 0 0-7z" fillRule="evenodd" fill={BLUE} />
+        <Path
+          d="M42 30a12 12 0 0 1 4 23.3V80l-4 5-4-4v-4l3-3-3-3 3-3-3-3V53.3A12 12 0 0 1 42 30zm0 4a3.5 3.5 0 1 0 0 7 3.5 3.5 0 0 0 0-7z"
+          fillRule="evenodd"
+          fill={BLUE}
+        />
       </G>
       <G transform="rotate(-16 56 36)">
         <Rect x={40} y={29} width={34} height={52} rx={11} fill={YELLOW} />
@@ -76,8 +92,19 @@ const DRAWINGS: Record<ProductPictureName, ReactElement> = {
       <Circle cx={24} cy={82} r={4} fill={TYRE} />
       <Circle cx={52} cy={82} r={4} fill={TYRE} />
       <Rect x={14} y={27} width={48} height={54} rx={8} fill={BLUE} />
-      <Path d="M26 37v34M38 37v34M50 37v34" stroke={DARK_BLUE} strokeWidth={3} strokeLinecap="round" />
-      <Path d="M47 20q16 0 20 18" fill="none" stroke={DARK_FUR} strokeWidth={3} strokeLinecap="round" />
+      <Path
+        d="M26 37v34M38 37v34M50 37v34"
+        stroke={DARK_BLUE}
+        strokeWidth={3}
+        strokeLinecap="round"
+      />
+      <Path
+        d="M47 20q16 0 20 18"
+        fill="none"
+        stroke={DARK_FUR}
+        strokeWidth={3}
+        strokeLinecap="round"
+      />
       <Sticker transform="translate(70 56) rotate(-10)" />
     </>
   ),
@@ -118,9 +145,18 @@ const DRAWINGS: Record<ProductPictureName, ReactElement> = {
 };
 
 /** Decorative: the product's name is always beside it. */
-export function ProductPicture({ name, size }: { name: ProductPictureName; size: number }): ReactElement {
+export function ProductPicture({
+  name,
+  size,
+}: {
+  name: ProductPictureName;
+  size: number;
+}): ReactElement {
   return (
-    <View aria-hidden style={[styles.backdrop, { backgroundColor: useAppTheme().colors.primaryContainer }]}>
+    <View
+      aria-hidden
+      style={[styles.backdrop, { backgroundColor: useAppTheme().colors.primaryContainer }]}
+    >
       <Svg width={size} height={size} viewBox="0 0 96 96">
         {DRAWINGS[name]}
       </Svg>
@@ -128,4 +164,6 @@ export function ProductPicture({ name, size }: { name: ProductPictureName; size:
   );
 }
 
-const styles = StyleSheet.create({ backdrop: { borderRadius: RADIUS.control, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  backdrop: { borderRadius: RADIUS.control, overflow: 'hidden' },
+});

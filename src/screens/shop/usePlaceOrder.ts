@@ -19,7 +19,10 @@ interface OrderPlacement extends Action<[expectedTotalPaise: number]> {
 }
 
 /** Validates `form` and places the order. The cart is emptied only once the order exists. */
-export function usePlaceOrder(form: CheckoutForm, { items, idempotencyKey }: ShopRoutes['Checkout']): OrderPlacement {
+export function usePlaceOrder(
+  form: CheckoutForm,
+  { items, idempotencyKey }: ShopRoutes['Checkout'],
+): OrderPlacement {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'Checkout'>['navigation']>();
   const scope = useOwnerScope();
@@ -53,7 +56,8 @@ export function usePlaceOrder(form: CheckoutForm, { items, idempotencyKey }: Sho
     },
     {
       onError(text, error) {
-        if (hasErrorCode(error, 'priceChanged')) setChangedTotalPaise(Number(error.details.totalPaise));
+        if (hasErrorCode(error, 'priceChanged'))
+          setChangedTotalPaise(Number(error.details.totalPaise));
         else showNotice({ tone: 'error', text });
       },
     },

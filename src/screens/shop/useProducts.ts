@@ -6,5 +6,8 @@ import { getProductListSource } from '@/services/firebase/shopRepository';
 /** Every product on sale, in the operator's order. */
 export function useProducts(): LiveList<WithId<Product>> {
   const list = useLiveList(getProductListSource, MAX_PRODUCT_COUNT);
-  return { ...list, items: [...list.items].sort((first, second) => first.sortIndex - second.sortIndex) };
+  return {
+    ...list,
+    items: [...list.items].sort((first, second) => first.sortIndex - second.sortIndex),
+  };
 }

@@ -27,6 +27,9 @@ export function getLatestOrderSource(scope: OwnerScope): ListSource<WithId<Order
   return { ...getOrderListSource(scope), key: 'latestOrder' };
 }
 
-export function getOrderSource({ firebase }: OwnerScope, orderId: string): ListSource<WithId<Order>> {
+export function getOrderSource(
+  { firebase }: OwnerScope,
+  orderId: string,
+): ListSource<WithId<Order>> {
   return createDocumentSource<Order>(doc(firebase.firestore, 'orders', orderId), 'orders');
 }

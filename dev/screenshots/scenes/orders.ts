@@ -1,0 +1,56 @@
+import { seedOwner } from '../../demo/seedOwner';
+import { advanceOrder, seedOrder, seedProducts } from '../../demo/seedShopDemo';
+import { clickControl, openPreview, waitForText, type SceneContext } from '../scene';
+
+export default async function captureOrders(context: SceneContext): Promise<void> {
+  const { page, t, language, dependencies, capture } = context;
+  await seedProducts(dependencies);
+  const owner = await seedOwner(dependencies, { language });
+  await openPreview(context, owner);
+  await clickControl(context, t('common.tabs.More'), 'tab');
+  await clickControl(context, t('orders.title'));
+  await waitForText(context, t('orders.emptyTitle'));
+  await capture('empty');
+
+  const cashOrder = await seedOrder(dependencies, owner, {
+    method: 'cod',
+    items: [
+      { productId: 'pet-tag', qty: 1 },
+      { productId: 'luggage-tags', qty: 2 },
+    ],
+  });
+  await clickControl(context, t('orders.states.placed'));
+  const shippedOrder = await advanceOrder(dependencies, cashOrder);
+  await waitForText(context, t('orders.trackingNumber'));
+  await capture('shipped');
+  await advanceOrder(dependencies, shippedOrder);
+  await waitForText(context, t('orders.linkStickers'));
+  await capture('delivered');
+  await page.getByText(t('orders.deliverySection')).evaluate((node) => node.scrollIntoView());
+  await capture('items-and-address');
+  await clickControl(context, t('common.back'));
+
+  const onlineOrder = await seedOrder(dependencies, owner);
+  await clickControl(context, t('orders.states.awaitingPayment'));
+  await waitForText(context, t('orders.payNow'));
+  await capture('unpaid');
+  await page.evaluate('void (dastakPreview.device.links.open = () => Promise.reject(new Error()))');
+  await clickControl(context, t('orders.payNow'));
+  await waitForText(context, t('orders.scanToPayTitle'));
+  await capture('payment-code');
+  await clickControl(context, t('common.close'));
+  await clickControl(context, t('orders.reportPayment'));
+  await waitForText(context, t('orders.payAgain'));
+  await capture('awaiting-confirmation');
+
+  await advanceOrder(dependencies, onlineOrder);
+  await clickControl(context, t('orders.cancel'));
+  await capture('cancel-dialog');
+  await clickControl(context, t('orders.confirmCancel'));
+  await waitForText(context, t('orders.refundDueBody'));
+  await capture('refund-due');
+  await clickControl(context, t('common.back'));
+  await seedOrder(dependencies, owner, { items: [{ productId: 'family-pack', qty: 1 }] });
+  await waitForText(context, t('orders.states.awaitingPayment'));
+  await capture('list');
+}
