@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton } from '@/components/ActionButton';
 import { EmptyState } from '@/components/ScreenStates';
 import { useDependencies } from '@/hooks/useAppContext';
+import { clearOwnerValues } from '@/services/ownerStorage';
 import { useAppTheme } from '@/theme/theme';
 
 /** It renders outside the navigator, so it cannot use `ScreenFrame`. */
@@ -12,6 +13,13 @@ function CrashScreen({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const dependencies = useDependencies();
+
+  // Stored values are painted first, so one that causes the error would cause it on every launch.
+  function restartScreens(): void {
+    clearOwnerValues(dependencies).catch(dependencies.device.crashReporter.report).finally(onRetry);
+  }
+
   return (
     <View style={[styles.screen, { backgroundColor: colors.background, paddingBottom: bottom }]}>
       <View style={{ height: top, backgroundColor: colors.header }} />
@@ -21,7 +29,7 @@ function CrashScreen({ onRetry }: { onRetry: () => void }): ReactElement {
         title={t('account.crashTitle')}
         body={t('account.crashBody')}
       >
-        <ActionButton label={t('common.retry')} icon="refresh" onPress={onRetry} />
+        <ActionButton label={t('common.retry')} icon="refresh" onPress={restartScreens} />
       </EmptyState>
     </View>
   );

@@ -16,7 +16,7 @@ export const DATA_PROMISE: Statement = {
 };
 
 export const READER_TEXTS: Record<Reader, LocalizedText> = {
-  owner: { en: 'You, and no other user', hi: 'आप, और कोई दूसरा यूज़र नहीं' },
+  owner: { en: 'You and Dastak, but no other user', hi: 'आप और Dastak, कोई दूसरा यूज़र नहीं' },
   everyOwner: { en: 'Everyone who is signed in', hi: 'साइन इन किए हुए सभी लोग' },
   serverOnly: { en: 'Only Dastak’s servers', hi: 'सिर्फ़ Dastak के सर्वर' },
 };
@@ -240,8 +240,8 @@ export const RECIPIENT_TEXTS = {
   crashReports: {
     title: { en: 'Crash reports', hi: 'क्रैश रिपोर्ट' },
     body: {
-      en: 'When the app fails, Google Crashlytics gets the error and your phone’s model, with numbers removed.',
-      hi: 'ऐप में गड़बड़ होने पर Google Crashlytics को गड़बड़ी और फ़ोन का मॉडल जाता है, नंबर हटाकर।',
+      en: 'Google Crashlytics gets the app’s errors, with numbers removed, your phone’s model and when the app starts.',
+      hi: 'Google Crashlytics को ऐप की गड़बड़ियाँ (नंबर हटाकर), फ़ोन का मॉडल और ऐप खुलने का समय जाता है।',
     },
   },
   scanner: {

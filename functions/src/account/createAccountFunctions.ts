@@ -2,12 +2,13 @@ import { FUNCTIONS_REGION } from '@dastak/domain/region';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import type { GetDependencies } from '../dependencies';
-import { defineCallable, type FunctionMap } from '../platform/defineFunctions';
+import { defineCallable, defineHttpFunction, type FunctionMap } from '../platform/defineFunctions';
 
 const PURGE_OPTIONS = { region: FUNCTIONS_REGION, timeoutSeconds: 540 };
 
 export function createAccountFunctions(getDependencies: GetDependencies): FunctionMap {
   return {
+    showPrivacyPage: defineHttpFunction(getDependencies, () => import('./showPrivacyPage')),
     getDataSummary: defineCallable(getDependencies, () => import('./getDataSummary')),
     exportOwnerData: defineCallable(getDependencies, () => import('./exportOwnerData'), {
       memory: '512MiB',

@@ -25,3 +25,31 @@ dd {
 ul {
   padding-left: 24px;
 }
+.summary {
+  padding: 0 0 16px;
+}
+details {
+  margin-top: 8px;
+  padding: 0 16px;
+  border: 1px solid var(--outlineVariant);
+  border-radius: 16px;
+}
+summary {
+  padding: 16px 0;
+  color: var(--primary);
+  font-weight: 700;
+  cursor: pointer;
+}
+details dl {
+  margin: -16px 0 16px;
+}
+dd {
+  font-size: 1rem;
+}
+dd + dd {
+  margin-top: 4px;
+  color: var(--onSurface);
+}
+.button {
+  margin-top: 16px;
+}
