@@ -1,8 +1,8 @@
 import { removeEmergencyContactContract } from '@dastak/domain/calls/contracts';
+import { DomainError } from '@dastak/domain/errors';
 import { createOwnerHandler } from '../platform/callableHandlers';
 import { getContactCollection, listContacts, renumberContacts } from './emergencyContacts';
 
-/** Removing a contact that no longer exists succeeds, so a retry is harmless. */
 export default createOwnerHandler(
   removeEmergencyContactContract,
   async (dependencies, { input, ownerId }) => {
@@ -10,6 +10,7 @@ export default createOwnerHandler(
     await dependencies.firestore.runTransaction(async (transaction) => {
       const contacts = listContacts(await transaction.get(collection));
       const remainingContacts = contacts.filter(({ id }) => id !== input.contactId);
+      if (remainingContacts.length === contacts.length) throw new DomainError('notFound');
       transaction.delete(collection.doc(input.contactId));
       renumberContacts(transaction, collection, remainingContacts);
     });

@@ -1,5 +1,6 @@
 import { removeEmergencyContactContract } from '@dastak/domain/calls/contracts';
 import { contactNameSchema } from '@dastak/domain/calls/emergencyContact';
+import { hasErrorCode } from '@dastak/domain/errors';
 import { formatMobileNumber } from '@dastak/domain/phoneNumber';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
@@ -42,7 +43,12 @@ export function EditContactScreen({ navigation, route }: ScreenProps<'EditContac
   );
   const removal = useAction(async () => {
     setIsConfirmingRemoval(false);
-    await callFunction(scope, removeEmergencyContactContract, { contactId });
+    try {
+      await callFunction(scope, removeEmergencyContactContract, { contactId });
+    } catch (error) {
+      // An earlier attempt whose response was lost has already removed the contact.
+      if (!hasErrorCode(error, 'notFound')) throw error;
+    }
     closeScreen(t('contacts.removed', { name }));
   });
 

@@ -140,6 +140,8 @@ test('removing a contact moves the later ones up', async () => {
 test('an owner cannot remove the contact of another owner', async () => {
   const owner = await seedOwner(dependencies);
   const contact = await seedContact(dependencies, owner);
-  await removeContact(await seedOwner(dependencies), contact.id);
+  await expect(removeContact(await seedOwner(dependencies), contact.id)).rejects.toMatchObject({
+    code: 'notFound',
+  });
   expect(await readContacts(owner)).toHaveLength(1);
 });
