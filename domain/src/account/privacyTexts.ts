@@ -254,8 +254,8 @@ export const RECIPIENT_TEXTS = {
   hosting: {
     title: { en: 'Google Firebase', hi: 'Google Firebase' },
     body: {
-      en: 'Runs our servers and stores this data for us.',
-      hi: 'हमारे सर्वर चलाता है और हमारे लिए यह डेटा रखता है।',
+      en: 'Runs our servers and stores this data for us. Erased data leaves our backups within 30 days.',
+      hi: 'हमारे सर्वर चलाता है और हमारे लिए यह डेटा रखता है। मिटाया गया डेटा 30 दिन में बैकअप से भी हट जाता है।',
     },
   },
 } satisfies Record<string, Statement>;
