@@ -29,6 +29,7 @@ export default async function captureShop(context: SceneContext): Promise<void> 
   const [carSticker, familyPack] = await Promise.all(
     ['car-sticker', 'family-pack'].map(getProductName),
   );
+  await waitForText(context, t('shop.freeShippingOffer', { amount: '₹499' }));
   await capture('products');
   await clickControl(context, t('shop.addProduct', carSticker));
   await capture('cart');

@@ -135,6 +135,7 @@ const DRAWINGS: Record<ProductPictureName, ReactElement> = {
   ),
   pack: (
     <>
+      <Rect x={14} y={52} width={68} height={20} fill={DARK_BLUE} />
       <Sticker transform="translate(27 43) rotate(-20)" />
       <Sticker transform="translate(69 43) rotate(20)" />
       <Sticker transform="translate(48 36) scale(1.1)" />
