@@ -1,0 +1,122 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { v4 as generateUuid } from 'uuid';
+import { ActionButton } from '@/components/ActionButton';
+import { UnsavedChangesGuard } from '@/components/AppDialog';
+import { InlineNotice } from '@/components/InlineNotice';
+import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
+import { useIsOffline, useShowNotice } from '@/hooks/useAppContext';
+import { useHaptics } from '@/hooks/useHaptics';
+import type { ScreenProps } from '@/navigation/routes';
+import type { VaultFile } from '@/services/vault/importFile';
+import { SPACING } from '@/theme/theme';
+import { DocumentFields, useDocumentForm } from './DocumentFields';
+import { FileSourceChoices } from './FileSourceChoices';
+import { PickedFileCard } from './PickedFileCard';
+import { TransferProgress } from './TransferProgress';
+import { useDocumentUpload, type UploadState } from './useDocumentUpload';
+
+interface UploadControlsProps {
+  state: UploadState;
+  onSubmit: () => void;
+  onCancel: () => void;
+}
+
+function UploadControls({ state, onSubmit, onCancel }: UploadControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  if (state.status === 'uploading') {
+    const percent = Math.floor(state.fraction * 100);
+    const label = percent < 100 ? t('vault.uploading', { percent }) : t('vault.encrypting');
+    return (
+      <>
+        <TransferProgress label={label} fraction={state.fraction} />
+        <ActionButton variant="outlined" label={t('common.cancel')} onPress={onCancel} />
+      </>
+    );
+  }
+  const hasFailed = state.status === 'failed';
+  return (
+    <>
+      {hasFailed && <InlineNotice tone="error" text={state.errorText} />}
+      <ActionButton
+        icon={hasFailed ? 'refresh' : 'lock-outline'}
+        label={t(hasFailed ? 'common.retry' : 'vault.saveDocument')}
+        isBusy={state.status === 'saved'}
+        isDisabled={isOffline}
+        onPress={onSubmit}
+      />
+    </>
+  );
+}
+
+/** Two steps, the file and its details. The details survive replacing the file. */
+export function AddDocumentScreen({ navigation }: ScreenProps<'AddDocument'>): ReactElement {
+  const { t } = useTranslation();
+  const showNotice = useShowNotice();
+  const playHaptic = useHaptics();
+  // Every attempt to upload one picked file has the same key, so a retry makes no duplicate.
+  const [draft, setDraft] = useState<{ file: VaultFile; idempotencyKey: string } | null>(null);
+  const { control, handleSubmit, formState } = useDocumentForm({
+    type: 'registration',
+    title: t('vault.defaultTitles.registration'),
+    expiresOn: null,
+  });
+  const upload = useDocumentUpload();
+  const isSaved = upload.state.status === 'saved';
+
+  // An effect, so that the guard below is off before the screen is left.
+  useEffect(() => {
+    if (!isSaved) return;
+    playHaptic('success');
+    showNotice({ tone: 'success', text: t('vault.added') });
+    navigation.goBack();
+  }, [isSaved, navigation, playHaptic, showNotice, t]);
+
+  const submitForm = handleSubmit((details) => {
+    Keyboard.dismiss();
+    if (draft) upload.start({ ...details, idempotencyKey: draft.idempotencyKey }, draft.file);
+  });
+
+  function replaceFile(): void {
+    upload.reset();
+    setDraft(null);
+  }
+
+  const isUploading = upload.state.status === 'uploading';
+  const hasChanges = draft !== null || formState.isDirty;
+  return (
+    <ScreenFrame
+      title={t(draft ? 'vault.newTitle' : 'vault.addDocument')}
+      offlineHint={t('vault.offlineHint')}
+      footer={
+        draft && (
+          <UploadControls
+            state={upload.state}
+            onSubmit={() => void submitForm()}
+            onCancel={upload.reset}
+          />
+        )
+      }
+    >
+      {draft ? (
+        <ScrollContent isForm>
+          <PickedFileCard file={draft.file} isDisabled={isUploading} onReplace={replaceFile} />
+          {/* An edit during the upload would not be saved. */}
+          <View style={[styles.fields, isUploading && styles.inactive]}>
+            <DocumentFields control={control} />
+          </View>
+        </ScrollContent>
+      ) : (
+        <FileSourceChoices onPick={(file) => setDraft({ file, idempotencyKey: generateUuid() })} />
+      )}
+      <UnsavedChangesGuard hasChanges={hasChanges && !isSaved} />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.lg },
+  inactive: { pointerEvents: 'none', opacity: 0.5 },
+});

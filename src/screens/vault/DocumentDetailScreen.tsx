@@ -1,0 +1,159 @@
+import { deleteVaultDocumentContract } from '@dastak/domain/vault/contracts';
+import type { VaultDocument } from '@dastak/domain/vault/vaultDocument';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionButton } from '@/components/ActionButton';
+import { ConfirmDialog } from '@/components/AppDialog';
+import { AppIcon } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
+import { Card, Panel } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
+import { EmptyState, PendingListState } from '@/components/ScreenStates';
+import { useAction } from '@/hooks/useAction';
+import { useIsOffline, useOwner, useOwnerScope, useShowNotice } from '@/hooks/useAppContext';
+import { useDateFormats } from '@/hooks/useDateFormats';
+import type { ScreenProps } from '@/navigation/routes';
+import type { WithId } from '@/services/dependencies';
+import { callFunction } from '@/services/firebase/callFunction';
+import { SPACING } from '@/theme/theme';
+import { DocumentRow } from './DocumentRow';
+import { useFileDescription } from './useFileDescription';
+import { useVaultAccess } from './useVaultAccess';
+import { useVaultDocument } from './useVaultDocument';
+
+interface DocumentProps {
+  document: WithId<VaultDocument>;
+}
+
+function AccessPanel({ document }: DocumentProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  // A line break inside the number would split it.
+  const phone = useOwner()?.maskedPhone.replaceAll(' ', '\u00a0') ?? '';
+  const { unlock, hasPendingCode, sendCode } = useVaultAccess(document.id);
+  const opening = useAction(async () => {
+    const parameters = { docId: document.id, title: document.title };
+    if (unlock) return navigation.navigate('VaultViewer', parameters);
+    if (!hasPendingCode) await sendCode();
+    navigation.navigate('VaultCode', parameters);
+  });
+  return (
+    <Panel tone="primary" style={styles.panel}>
+      <AppIcon name={unlock ? 'lock-open-variant-outline' : 'shield-lock-outline'} size={48} />
+      <AppText role="heading" variant="titleLarge" isCentered>
+        {t(unlock ? 'vault.unlockedTitle' : 'vault.lockedTitle')}
+      </AppText>
+      <AppText variant="bodyMedium" color="onSurfaceVariant" isCentered>
+        {unlock ? t('vault.unlockedBody') : t('vault.lockedBody', { phone })}
+      </AppText>
+      <ActionButton
+        icon="eye-outline"
+        label={t('vault.open')}
+        isBusy={opening.isBusy}
+        isDisabled={isOffline}
+        onPress={opening.start}
+        style={styles.openButton}
+      />
+    </Panel>
+  );
+}
+
+function DetailCard({ document }: DocumentProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormats();
+  return (
+    <Card>
+      <DocumentRow document={document} />
+      <ListRow
+        icon="paperclip"
+        title={useFileDescription(document.contentType, document.sizeBytes)}
+        subtitle={t('vault.addedOn', { date: formatDate(document.uploadedAt) })}
+      />
+    </Card>
+  );
+}
+
+export function DocumentDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'DocumentDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { docId } = route.params;
+  const scope = useOwnerScope();
+  const isOffline = useIsOffline();
+  const showNotice = useShowNotice();
+  const list = useVaultDocument(docId);
+  const [document] = list.items;
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deletion = useAction(async () => {
+    setIsConfirming(false);
+    await callFunction(scope, deleteVaultDocumentContract, { docId });
+    showNotice({ tone: 'success', text: t('vault.deleted') });
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  if (!document) {
+    const isDeleted = list.status === 'ready';
+    return (
+      <ScreenFrame title={t('vault.detailTitle')} offlineHint={t('vault.offlineHint')}>
+        {!isDeleted && <PendingListState list={list} />}
+        {isDeleted && (
+          <EmptyState
+            icon="file-remove-outline"
+            title={t('vault.deleted')}
+            body={t('errors.notFound')}
+          />
+        )}
+      </ScreenFrame>
+    );
+  }
+
+  const { type, title, expiresOn } = document;
+  return (
+    <ScreenFrame
+      title={t('vault.detailTitle')}
+      offlineHint={t('vault.offlineHint')}
+      action={{
+        label: t('common.edit'),
+        icon: 'pencil-outline',
+        isLabelHidden: true,
+        isDisabled: isOffline,
+        onPress: () =>
+          navigation.navigate('EditDocument', { docId, details: { type, title, expiresOn } }),
+      }}
+    >
+      <ScrollContent>
+        <DetailCard document={document} />
+        <AccessPanel document={document} />
+        <ActionButton
+          variant="destructive"
+          icon="trash-can-outline"
+          label={t('common.delete')}
+          isBusy={deletion.isBusy}
+          isDisabled={isOffline}
+          onPress={() => setIsConfirming(true)}
+          style={styles.deleteButton}
+        />
+      </ScrollContent>
+      {isConfirming && (
+        <ConfirmDialog
+          title={t('vault.deleteTitle', { title })}
+          body={t('vault.deleteBody')}
+          confirmLabel={t('vault.confirmDelete')}
+          onConfirm={deletion.start}
+          onDismiss={() => setIsConfirming(false)}
+        />
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { alignItems: 'center', paddingTop: SPACING.lg },
+  openButton: { alignSelf: 'stretch', marginTop: SPACING.sm },
+  deleteButton: { marginTop: 'auto' },
+});

@@ -1,0 +1,62 @@
+import { failWith } from '@dastak/domain/errors';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { FormTextField } from '@/components/FormTextField';
+import { ScrollContent } from '@/components/ScreenFrame';
+import { SPACING } from '@/theme/theme';
+
+/** Not trimmed: a space can be part of a password. */
+const passwordSchema = z.object({ password: z.string().min(1, failWith('required')) });
+
+interface PdfPasswordFormProps {
+  /** Empty before the first attempt. */
+  rejectedPassword: string;
+  onSubmit: (password: string) => void;
+}
+
+export function PdfPasswordForm({
+  rejectedPassword,
+  onSubmit,
+}: PdfPasswordFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(passwordSchema),
+    defaultValues: { password: rejectedPassword },
+  });
+  const submitForm = (): void => void handleSubmit(({ password }) => onSubmit(password))();
+
+  useEffect(() => {
+    if (rejectedPassword !== '') setError('password', { message: 'vaultPasswordIncorrect' });
+  }, [rejectedPassword, setError]);
+
+  return (
+    <ScrollContent isForm>
+      <View style={styles.heading}>
+        <AppText role="heading" variant="headlineSmall">
+          {t('vault.passwordTitle')}
+        </AppText>
+        <AppText color="onSurfaceVariant">{t('vault.passwordBody')}</AppText>
+      </View>
+      <FormTextField
+        control={control}
+        name="password"
+        label={t('vault.passwordLabel')}
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="go"
+        onSubmitEditing={submitForm}
+      />
+      <ActionButton label={t('vault.openPdf')} onPress={submitForm} />
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { gap: SPACING.sm } });
