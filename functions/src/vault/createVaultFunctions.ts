@@ -5,8 +5,13 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import type { GetDependencies } from '../dependencies';
 import { defineCallable, defineHttpFunction, type FunctionMap } from '../platform/defineFunctions';
 
-/** `concurrency` transfers of 10 MB fit in `memory`; the vault benchmark measures the peak of one. */
-const TRANSFER_OPTIONS: HttpsOptions = { memory: '1GiB', concurrency: 4, timeoutSeconds: 600 };
+/** This many transfers of 10 MB fit in `memory`, according to the vault benchmark's peaks. */
+export const TRANSFER_CONCURRENCY = 4;
+const TRANSFER_OPTIONS: HttpsOptions = {
+  memory: '1GiB',
+  concurrency: TRANSFER_CONCURRENCY,
+  timeoutSeconds: 600,
+};
 
 export function createVaultFunctions(getDependencies: GetDependencies): FunctionMap {
   return {

@@ -41,14 +41,18 @@ function Countdown({ remainingMs }: { remainingMs: number }): ReactElement {
 interface ViewerContentProps {
   state: DownloadState;
   title: string;
+  isInForeground: boolean;
   onRetry: () => void;
 }
 
-function ViewerContent({ state, title, onRetry }: ViewerContentProps): ReactElement {
+function ViewerContent({
+  state,
+  title,
+  isInForeground,
+  onRetry,
+}: ViewerContentProps): ReactElement {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
-  const { foreground } = useDependencies().device.vault;
-  const isInForeground = useSyncExternalStore(foreground.subscribe, foreground.isInForeground);
   // Kept here, so that it outlasts the time in the background.
   const [password, setPassword] = useState('');
 
@@ -89,6 +93,9 @@ export function VaultViewerScreen({ navigation, route }: ScreenProps<'VaultViewe
   const { t } = useTranslation();
   const { docId, title } = route.params;
   const showNotice = useShowNotice();
+  // Read here, so that a return from the background checks the deadline before anything shows.
+  const { foreground } = useDependencies().device.vault;
+  const isInForeground = useSyncExternalStore(foreground.subscribe, foreground.isInForeground);
   const { unlock, lockDocument } = useVaultAccess(docId);
   const list = useVaultDocument(docId);
   const { state, retry } = useDocumentDownload(unlock?.signedUrl);
@@ -117,7 +124,12 @@ export function VaultViewerScreen({ navigation, route }: ScreenProps<'VaultViewe
       {isOpen && (
         <>
           <Countdown remainingMs={unlock.remainingMs} />
-          <ViewerContent state={state} title={title} onRetry={retry} />
+          <ViewerContent
+            state={state}
+            title={title}
+            isInForeground={isInForeground}
+            onRetry={retry}
+          />
         </>
       )}
     </ScreenFrame>

@@ -11,6 +11,11 @@ import { removeImportCopies } from './temporaryFiles';
 
 export type FileSource = PhotoSource | 'pdf';
 
+interface ImportDevice {
+  vault: Pick<Device['vault'], 'filePicker' | 'fileSystem'>;
+  crashReporter: Pick<Device['crashReporter'], 'report'>;
+}
+
 /** A document's contents, in memory. The native views take base64 and the network takes bytes. */
 export interface VaultFile {
   contentType: VaultContentType;
@@ -45,7 +50,7 @@ async function pickPdfPath(filePicker: FilePicker): Promise<string | null> {
 
 /** Lets the owner pick a file and reads it into memory. Resolves with null on cancel. */
 export async function importFile(
-  { vault: { filePicker, fileSystem }, crashReporter }: Pick<Device, 'vault' | 'crashReporter'>,
+  { vault: { filePicker, fileSystem }, crashReporter }: ImportDevice,
   source: FileSource,
 ): Promise<VaultFile | null> {
   try {

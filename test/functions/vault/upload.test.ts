@@ -247,8 +247,9 @@ describe('deletion', () => {
     const docId = await seedVaultDocument(dependencies, owner);
     const otherOwner = await seedOwner(dependencies);
 
-    await server.call(deleteVaultDocumentContract, { docId }, { owner: otherOwner });
-
+    await expect(
+      server.call(deleteVaultDocumentContract, { docId }, { owner: otherOwner }),
+    ).rejects.toMatchObject({ code: 'notFound' });
     expect(await countRecords()).toEqual(ONE_SMALL_DOCUMENT);
   });
 });
