@@ -1,6 +1,6 @@
 // These packages ship ES modules, which Jest cannot load untransformed.
 const TRANSFORMED_NODE_PACKAGES =
-  'p-timeout|@noble|fontkit|brotli|dfa|unicode-properties|unicode-trie|linebreak';
+  'p-timeout|uuid|@noble|fontkit|brotli|dfa|unicode-properties|unicode-trie|linebreak';
 const TRANSFORMED_APP_PACKAGES =
   '@?react-native[^/]*|@react-navigation|firebase|@firebase|uuid|p-timeout';
 

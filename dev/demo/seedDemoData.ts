@@ -4,6 +4,7 @@ import { DEMO_OWNER_PHONE } from './demoPhones';
 import { getTimeBefore, seedOwner, seedScanEvent, seedTag } from './seedOwner';
 import { seedCallDemo } from './seedCallDemo';
 import { seedShopDemo } from './seedShopDemo';
+import { seedVaultDemo } from './seedVaultDemo';
 
 export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   const owner = await seedOwner(dependencies, {
@@ -47,6 +48,7 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
       replyKey: 'onMyWay',
     }),
     seedCallDemo(dependencies, owner, tags),
+    seedVaultDemo(dependencies, owner),
     seedShopDemo(dependencies),
   ]);
 }

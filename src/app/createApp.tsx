@@ -8,6 +8,7 @@ import { DependencyContext, SessionContext } from '@/hooks/useAppContext';
 import { createI18n } from '@/locales/createI18n';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { AppDependencies } from '@/services/dependencies';
+import { removeVaultFiles } from '@/services/vault/temporaryFiles';
 import { createSessionStore, synchronizeSession } from '@/stores/sessionStore';
 import { createTheme } from '@/theme/theme';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -34,6 +35,11 @@ export function createApp(dependencies: AppDependencies): ComponentType {
 
   return function App(): ReactElement {
     useEffect(() => synchronizeSession(dependencies, sessionStore), []);
+    useEffect(() => {
+      // The app may have been killed while a document was open.
+      const { vault, crashReporter } = dependencies.device;
+      removeVaultFiles(vault.fileSystem).catch(crashReporter.report);
+    }, []);
     return (
       <DependencyContext value={dependencies}>
         <SessionContext value={sessionStore}>
