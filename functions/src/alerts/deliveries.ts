@@ -19,7 +19,7 @@ const DELIVERY_LIFETIME_MS = 2 * DAY_MS;
 export type Channel = 'push' | 'whatsapp' | 'sms';
 
 /** In order of preference. */
-export const ALL_CHANNELS: Channel[] = ['push', 'whatsapp', 'sms'];
+const ALL_CHANNELS: Channel[] = ['push', 'whatsapp', 'sms'];
 
 export interface AlertSource {
   ownerId: string;

@@ -36,7 +36,11 @@ function AlertSummary({ alert }: { alert: WithId<ScanEvent> }): ReactElement {
       <IconTile name={CATEGORY_ICONS[alert.tagCategory]} />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <AppText variant={alert.read ? 'bodyLarge' : 'titleMedium'} style={styles.title}>
+          <AppText
+            variant={alert.read ? 'bodyLarge' : 'titleMedium'}
+            color={alert.read ? 'onSurfaceVariant' : 'onSurface'}
+            style={styles.title}
+          >
             {alert.tagLabel}
           </AppText>
           <AppText
@@ -51,7 +55,7 @@ function AlertSummary({ alert }: { alert: WithId<ScanEvent> }): ReactElement {
             {text}
           </AppText>
         ) : (
-          <AppText style={!alert.read && styles.unreadMessage}>{message}</AppText>
+          <AppText style={styles.message}>{message}</AppText>
         )}
         {replyText !== null && (
           <View style={styles.reply}>
@@ -103,6 +107,7 @@ export function AlertRow({ alert, onReply }: AlertRowProps): ReactElement {
               variant={hasReply ? 'outlined' : 'filled'}
               icon="reply"
               label={t(hasReply ? 'alerts.changeReply' : 'alerts.reply')}
+              accessibilityLabel={t(hasReply ? 'alerts.changeReplyLabel' : 'alerts.reply')}
               isDisabled={isOffline}
               onPress={onReply}
               style={styles.action}
@@ -124,8 +129,9 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: SPACING.sm,
   },
-  title: { flexGrow: 1 },
-  unreadMessage: { fontWeight: '500' },
+  // A long label wraps beside the time; with large text, the time moves below it.
+  title: { flexGrow: 1, flexBasis: 136 },
+  message: { fontWeight: '500' },
   reply: { marginTop: SPACING.xs },
   actions: {
     flexDirection: 'row',

@@ -22,8 +22,7 @@ export function usePushTokenRegistration(): void {
   useEffect(() => {
     if (!isReady) return;
     registerToken(status === 'granted').catch((error: unknown) => {
-      // After a timeout the write stays queued.
-      if (!hasErrorCode(error, 'timeout')) scope.device.crashReporter.report(error);
+      if (!hasErrorCode(error, 'writePending')) scope.device.crashReporter.report(error);
     });
   }, [isReady, status, scope]);
 }
