@@ -160,6 +160,15 @@ describe('location', () => {
     expect(await getEvents(tag)).toMatchObject([{ presetKey: 'lightsOn', lat: null }]);
   });
 
+  test('that is denied does not move the presets', async () => {
+    const { page } = await openScanPage({ permissions: [] });
+    const preset = page.locator('[value=lightsOn]');
+    const initialBox = await preset.boundingBox();
+    await page.check('[name=shareLocation]');
+    await page.waitForSelector('#noLocation');
+    expect(await preset.boundingBox()).toEqual(initialBox);
+  });
+
   test('is not offered without JavaScript', async () => {
     const { page } = await openScanPage({ javaScriptEnabled: false });
     expect(await page.isVisible('[name=shareLocation]')).toBe(false);

@@ -1,5 +1,6 @@
 import { unescape } from 'node:querystring';
 import { languageSchema, type Language } from '@dastak/domain/language';
+import { roundCoordinate } from '@dastak/domain/scans/location';
 import type { Request } from 'express';
 import { isbot } from 'isbot';
 import type { Dependencies } from '../dependencies';
@@ -35,6 +36,14 @@ function selectTextFields(source: unknown): Record<string, string> {
   );
 }
 
+/** A failure page repeats the fields in its retry form, so they never hold a precise location. */
+function roundLocationFields(fields: Record<string, string>): Record<string, string> {
+  const roundedFields = { ...fields };
+  for (const name of ['lat', 'lng'])
+    if (fields[name]?.trim()) roundedFields[name] = String(roundCoordinate(Number(fields[name])));
+  return roundedFields;
+}
+
 /** Cloud Functions removes `functionName` from the path; a proxy in front of it may not. */
 function getPathSegment(request: Request, functionName: string): string {
   const lastSegment = request.path.split('/').findLast((segment) => segment !== '') ?? '';
@@ -47,7 +56,7 @@ export function parseFinderRequest(
   functionName: string,
 ): FinderRequest {
   const isPost = request.method === 'POST';
-  const fields = selectTextFields(isPost ? request.body : request.query);
+  const fields = roundLocationFields(selectTextFields(isPost ? request.body : request.query));
   const userAgent = request.get('user-agent') ?? '';
   const isPrefetch = PURPOSE_HEADERS.some((name) =>
     /prefetch|preview/i.test(request.get(name) ?? ''),

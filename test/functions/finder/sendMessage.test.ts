@@ -76,6 +76,17 @@ describe('content', () => {
     expect(await getEvents(tag)).toMatchObject([{ lat: 12.97, lng: 77.59 }]);
   });
 
+  test('a failure page repeats the location only rounded', async () => {
+    jest.spyOn(server.dependencies.firestore, 'getAll').mockRejectedValue(new Error('UNAVAILABLE'));
+    const page = await createFinder().postForm('sendMessage', {
+      code: '7KQ4M2XD',
+      message: 'Here',
+      lat: 12.971599,
+      lng: 77.594566,
+    });
+    expect(page.html).toMatch(/value="12\.97".*value="77\.59"/);
+  });
+
   test('a body over 16 KB is refused before any read', async () => {
     const readSpy = jest.spyOn(server.dependencies.firestore, 'getAll');
     const page = await createFinder().postForm('sendMessage', {

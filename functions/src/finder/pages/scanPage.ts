@@ -37,9 +37,9 @@ function renderMessageForm(context: PageContext, tag: PublicTag, state: ScanPage
     <h2>${tag.allowCall ? texts.presetsAfterCall : texts.presets}</h2>
     <label id="location" hidden>
       <input type="checkbox" name="shareLocation" ${state.isLocationRequested && 'checked'} />
-      ${texts.shareLocation}
+      <span id="noLocation" role="status" hidden>${texts.locationUnavailable}</span>
+      <span>${texts.shareLocation}</span>
     </label>
-    <p id="noLocation" role="status" hidden>${texts.locationUnavailable}</p>
     ${presetButtons}
     <div class="caption">
       <label for="message">${texts.messageLabel}</label>

@@ -19,8 +19,11 @@ h2 {
   accent-color: var(--primary);
 }
 #noLocation {
-  margin-bottom: 8px;
   color: var(--warning);
+}
+/* The status replaces the label, so that the presets do not move during a tap. */
+#noLocation:not([hidden]) + span {
+  display: none;
 }
 .preset {
   justify-content: space-between;
