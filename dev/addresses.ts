@@ -7,5 +7,5 @@ export const CONSOLE_PORT = 4100;
 export const CONSOLE_URL = `http://${LOOPBACK_HOST}:${CONSOLE_PORT}`;
 export const AUTH_PORT = emulators.auth.port;
 export const FIRESTORE_PORT = emulators.firestore.port;
-export const FUNCTIONS_PORT = emulators.functions.port;
+const FUNCTIONS_PORT = emulators.functions.port;
 export const FUNCTIONS_URL = `http://${LOOPBACK_HOST}:${FUNCTIONS_PORT}/${PROJECT_ID}/${FUNCTIONS_REGION}`;

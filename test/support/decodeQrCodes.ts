@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
 // Without `wasmBinary`, zxing-wasm downloads its module from a CDN.
-const wasmPath = require.resolve('zxing-wasm/reader/zxing_reader.wasm');
+const wasmPath = 'node_modules/zxing-wasm/dist/reader/zxing_reader.wasm';
 prepareZXingModule({ overrides: { wasmBinary: Uint8Array.from(readFileSync(wasmPath)).buffer } });
 
 /** The content of each QR code in a PNG, read by a decoder that shares no code with the encoder. */

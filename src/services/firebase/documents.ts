@@ -46,7 +46,7 @@ export function getOwnerCollection(
 }
 
 /** Converts top-level timestamps to epoch milliseconds, so an item can be stored as JSON. */
-export function readItem<Data>(snapshot: DocumentSnapshot): WithId<Data> {
+function readItem<Data>(snapshot: DocumentSnapshot): WithId<Data> {
   const fields = Object.entries<unknown>(snapshot.data() ?? {}).map(([name, value]) => [
     name,
     value instanceof Timestamp ? value.toMillis() : value,
