@@ -9,7 +9,7 @@ import { computeKeyedHash } from '../platform/hashing';
  * `activeCalls/{hash of callId}`. It outlives the call by a day, so that a repeated event is
  * recognised even after the owner has cleared the call history.
  */
-export interface ActiveCall extends Expiry {
+export interface StoredCall extends Expiry {
   ownerId: string;
   routingKey: string;
   proxyNumber: string;
@@ -28,10 +28,10 @@ export interface ActiveCall extends Expiry {
   > | null;
 }
 
-export type CallReference = DocumentReference<ActiveCall>;
+export type CallReference = DocumentReference<StoredCall>;
 
-export function getActiveCallCollection(database: Database): CollectionReference<ActiveCall> {
-  return getCollection<ActiveCall>(database, 'activeCalls');
+export function getActiveCallCollection(database: Database): CollectionReference<StoredCall> {
+  return getCollection<StoredCall>(database, 'activeCalls');
 }
 
 /** `callId` is hashed because a SIP Call-ID can contain `/` and phone numbers. */

@@ -6,7 +6,7 @@ import type { Timestamp } from 'firebase-admin/firestore';
 import { getOwnerReference } from '../auth/owners';
 import type { Dependencies } from '../dependencies';
 import { getOwnerCollection } from '../platform/firestore';
-import type { ActiveCall, CallReference } from './activeCalls';
+import type { StoredCall, CallReference } from './activeCalls';
 import { getCallerReference } from './destinations';
 import { deserializeSession, getSessionReference, serializeSession } from './proxySessions';
 
@@ -17,7 +17,7 @@ interface CallEnding {
 }
 
 /** An `ended` event can be late, so the time of the answer bounds the time of the end. */
-function estimateEndTime(call: ActiveCall, durationSec: number, now: number): number {
+function estimateEndTime(call: StoredCall, durationSec: number, now: number): number {
   return call.answer ? Math.min(now, call.answer.at.toMillis() + durationSec * SECOND_MS) : now;
 }
 

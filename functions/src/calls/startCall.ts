@@ -12,7 +12,7 @@ import { getPhoneIndexReference } from '../auth/owners';
 import type { Dependencies } from '../dependencies';
 import { buildExpiry, tryWrite } from '../platform/firestore';
 import { consumeQuota, type RateLimit } from '../platform/rateLimit';
-import { getActiveCallCollection, type ActiveCall, type CallReference } from './activeCalls';
+import { getActiveCallCollection, type StoredCall, type CallReference } from './activeCalls';
 import { findDestination } from './destinations';
 import { computeRoutingKey, deserializeSession, getSessionReference } from './proxySessions';
 
@@ -29,7 +29,7 @@ export interface Dial {
 type CallStart =
   | { announcement: AnnouncementKey }
   /** `ownerPhone` is set only for a call that this request started. */
-  | { call: ActiveCall; ownerPhone?: string };
+  | { call: StoredCall; ownerPhone?: string };
 
 /** Whether the caller is an owner, or a contact of a call on this proxy number in the last day. */
 async function detectReturnCall(dependencies: Dependencies, dial: Dial): Promise<boolean> {
@@ -43,11 +43,11 @@ async function detectReturnCall(dependencies: Dependencies, dial: Dial): Promise
   return ownerEntry.exists || !recentCalls.empty;
 }
 
-function buildActiveCall(
+function buildStoredCall(
   dependencies: Dependencies,
   routingKey: string,
   { action, session, destination }: Exclude<RoutingDecision, { action: 'reject' }>,
-): ActiveCall {
+): StoredCall {
   const now = dependencies.clock.now();
   const contacts = action === 'ring' ? destination.contacts : [];
   const ringSec = OWNER_RING_SEC + contacts.length * CONTACT_RING_SEC;
@@ -102,7 +102,7 @@ export async function startCall(dependencies: Dependencies, dial: Dial): Promise
     if (decision.action === 'ring')
       await consumeQuota(dependencies, DAILY_CALL_LIMIT, decision.session.ownerId);
 
-    const call = buildActiveCall(dependencies, dial.routingKey, decision);
+    const call = buildStoredCall(dependencies, dial.routingKey, decision);
     const batch = dependencies.firestore
       .batch()
       .create(dial.callReference, call)

@@ -1,5 +1,5 @@
 import type { ScreenMap } from '@/navigation/routes';
-import { AddContactScreen } from './AddContactScreen';
+import { CreateContactScreen } from './CreateContactScreen';
 import { EditContactScreen } from './EditContactScreen';
 import { EmergencyContactsScreen } from './EmergencyContactsScreen';
 
@@ -11,6 +11,6 @@ export type ContactRoutes = {
 
 export const contactScreens: ScreenMap<ContactRoutes> = {
   EmergencyContacts: EmergencyContactsScreen,
-  AddContact: AddContactScreen,
+  AddContact: CreateContactScreen,
   EditContact: EditContactScreen,
 };

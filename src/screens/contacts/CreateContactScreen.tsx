@@ -17,7 +17,7 @@ import { useDependencies, useIsOffline, useOwner, useShowNotice } from '@/hooks/
 import type { ScreenProps } from '@/navigation/routes';
 import { callFunction } from '@/services/firebase/callFunction';
 
-export function AddContactScreen({ navigation }: ScreenProps<'AddContact'>): ReactElement {
+export function CreateContactScreen({ navigation }: ScreenProps<'AddContact'>): ReactElement {
   const { t } = useTranslation();
   const dependencies = useDependencies();
   const owner = useOwner();
