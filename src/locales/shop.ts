@@ -9,7 +9,7 @@ export const shopTexts = defineTexts({
   en: {
     title: 'Shop',
     offlineHint: 'You can fill your cart, but ordering needs the internet.',
-    emptyTitle: 'Nothing on sale right now',
+    emptyTitle: 'Nothing on sale',
     emptyBody: 'You can make a free eTag and print it at home.',
     freeShippingOffer: 'Free shipping from {{amount}}',
     freeShippingGap: 'Add {{amount}} more for free shipping',

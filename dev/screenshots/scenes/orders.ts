@@ -44,6 +44,7 @@ export default async function captureOrders(context: SceneContext): Promise<void
   await capture('awaiting-confirmation');
 
   await advanceOrder(dependencies, onlineOrder);
+  await waitForText(context, t('orders.stateBodies.paid'));
   await clickControl(context, t('orders.cancel'));
   await capture('cancel-dialog');
   await clickControl(context, t('orders.confirmCancel'));

@@ -88,7 +88,7 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
       }
     >
       <ScrollContent isForm>
-        <AppText role="heading" variant="titleLarge">
+        <AppText role="heading" variant="titleMedium">
           {t('shop.addressSection')}
         </AppText>
         <AddressFields form={form} />

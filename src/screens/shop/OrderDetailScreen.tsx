@@ -49,7 +49,6 @@ function TrackingNumberCard({ trackingNo }: { trackingNo: string }): ReactElemen
         <ListRow
           title={trackingNo}
           subtitle={t('orders.trackingNumber')}
-          icon="barcode"
           trailing={<AppIcon name="content-copy" />}
         />
       </PressableArea>
@@ -92,8 +91,8 @@ function CancelOrderButton({ order }: { order: WithId<Order> }): ReactElement {
       />
       {isConfirming && (
         <ConfirmDialog
-          title={t('orders.cancelTitle', { orderNumber: formatOrderNumber(order.orderNumber) })}
-          body={t('orders.cancelBody')}
+          title={t('orders.cancelTitle')}
+          body={t('orders.cancelBody', { orderNumber: formatOrderNumber(order.orderNumber) })}
           cancelLabel={t('orders.keep')}
           confirmLabel={t('orders.confirmCancel')}
           onConfirm={cancellation.start}
@@ -108,8 +107,9 @@ function OrderDetailContent({ order }: { order: WithId<Order> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  // A new status scrolls back to the top, where the status and any refund are.
   return (
-    <ScrollContent>
+    <ScrollContent key={order.status}>
       <OrderStatusPanel order={order} />
       {isAwaitingPayment(order) && <PaymentActions order={order} />}
       {order.status === 'delivered' && (

@@ -30,7 +30,7 @@ export function PaymentMethodField({
           onSelect={() => onChange('online')}
         />
         <RadioRow
-          icon="cash"
+          icon={cashRefusal ? 'cash-off' : 'cash'}
           title={t('shop.methods.cod')}
           subtitle={cashRefusal ? t(`errors.${cashRefusal}`) : t('shop.methodHints.cod')}
           isChecked={method === 'cod'}

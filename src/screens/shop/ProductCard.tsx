@@ -3,7 +3,7 @@ import { MAX_QUANTITY } from '@dastak/domain/shop/pricing';
 import type { Product } from '@dastak/domain/shop/product';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
@@ -15,6 +15,8 @@ import { ProductPicture } from './ProductPicture';
 
 const PICTURE_SIZE = 96;
 const CONTROL_WIDTH = 160;
+/** Multiplied by the font scale, so that large text wraps below the picture. */
+const MIN_TEXT_WIDTH = 130;
 
 interface QuantityProps {
   qty: number;
@@ -59,13 +61,14 @@ export function ProductCard({
 }: QuantityProps & { product: Product }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { fontScale } = useWindowDimensions();
   const name = product.name[language];
   return (
     <Card>
       <View style={styles.content}>
         <View style={styles.summary}>
           <ProductPicture name={product.picture} size={PICTURE_SIZE} />
-          <View style={styles.texts}>
+          <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
             <AppText role="heading" variant="titleLarge">
               {name}
             </AppText>
@@ -101,8 +104,8 @@ export function ProductCard({
 
 const styles = StyleSheet.create({
   content: { padding: SPACING.md, gap: 12 },
-  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  texts: { flex: 1, gap: 2 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.md },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
   purchase: {
     flexDirection: 'row',
     flexWrap: 'wrap',
