@@ -22,13 +22,19 @@ async function enterLatestCode(context: SceneContext, { phone }: SeededOwner): P
   await enterCode(context, /\d{6}/.exec(text)?.[0] ?? '');
 }
 
+/** Waits until a notice has appeared and cleared. */
+async function waitForNotice(context: SceneContext, text: string): Promise<void> {
+  await waitForText(context, text);
+  await context.page.getByText(text).waitFor({ state: 'detached' });
+}
+
 function clickOpen({ page, t }: SceneContext): Promise<void> {
   return page.getByRole('button', { name: t('vault.open'), exact: true }).click();
 }
 
 async function captureAddition(context: SceneContext): Promise<void> {
   const { page, t, dependencies, capture } = context;
-  await clickControl(context, t('vault.addDocument'));
+  await clickControl(context, t('common.add'));
   await capture('add');
   await page.evaluate('dastakPreview.device.vault.filePicker.selection.isCameraAllowed = false');
   await clickControl(context, t('vault.sources.camera.title'));
@@ -51,7 +57,7 @@ async function captureAddition(context: SceneContext): Promise<void> {
   await waitForText(context, t('errors.timeout'));
   await capture('upload-failed');
   await clickControl(context, t('common.retry'));
-  await waitForText(context, t('vault.added'));
+  await waitForNotice(context, t('vault.added'));
 }
 
 async function capturePhotoViewer(context: SceneContext, owner: SeededOwner): Promise<void> {
@@ -59,6 +65,9 @@ async function capturePhotoViewer(context: SceneContext, owner: SeededOwner): Pr
   await clickControl(context, 'PUC certificate');
   await waitForText(context, t('vault.lockedTitle'));
   await capture('detail');
+  await clickControl(context, t('common.edit'));
+  await capture('edit');
+  await clickControl(context, t('common.back'));
   await clickControl(context, t('common.delete'));
   await capture('delete-dialog');
   await clickControl(context, t('common.cancel'));
@@ -87,7 +96,7 @@ async function capturePhotoViewer(context: SceneContext, owner: SeededOwner): Pr
   await capture('hidden');
   await page.evaluate('dastakPreview.device.vault.foreground.setInForeground(true)');
   await clickControl(context, t('vault.lockNow'));
-  await waitForText(context, t('vault.lockedAgain'));
+  await waitForNotice(context, t('vault.lockedAgain'));
   await clickControl(context, t('common.back'));
 }
 

@@ -1,21 +1,37 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
 import { ActionButton } from '@/components/ActionButton';
 import { UnsavedChangesGuard } from '@/components/AppDialog';
 import { InlineNotice } from '@/components/InlineNotice';
 import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
+import { EmptyState } from '@/components/ScreenStates';
 import { useIsOffline, useShowNotice } from '@/hooks/useAppContext';
 import { useHaptics } from '@/hooks/useHaptics';
 import type { ScreenProps } from '@/navigation/routes';
 import type { VaultFile } from '@/services/vault/importFile';
-import { SPACING } from '@/theme/theme';
 import { DocumentFields, useDocumentForm } from './DocumentFields';
 import { FileSourceChoices } from './FileSourceChoices';
 import { PickedFileCard } from './PickedFileCard';
 import { TransferProgress } from './TransferProgress';
 import { useDocumentUpload, type UploadState } from './useDocumentUpload';
+
+function UploadingState({ fraction }: { fraction: number }): ReactElement {
+  const { t } = useTranslation();
+  const percent = Math.floor(fraction * 100);
+  return (
+    <EmptyState
+      icon="cloud-upload-outline"
+      title={t('vault.savingTitle')}
+      body={t('vault.savingBody')}
+    >
+      <TransferProgress
+        label={percent < 100 ? t('vault.uploading', { percent }) : t('vault.encrypting')}
+        fraction={fraction}
+      />
+    </EmptyState>
+  );
+}
 
 interface UploadControlsProps {
   state: UploadState;
@@ -23,19 +39,12 @@ interface UploadControlsProps {
   onCancel: () => void;
 }
 
-function UploadControls({ state, onSubmit, onCancel }: UploadControlsProps): ReactElement {
+function UploadControls({ state, onSubmit, onCancel }: UploadControlsProps): ReactElement | null {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  if (state.status === 'uploading') {
-    const percent = Math.floor(state.fraction * 100);
-    const label = percent < 100 ? t('vault.uploading', { percent }) : t('vault.encrypting');
-    return (
-      <>
-        <TransferProgress label={label} fraction={state.fraction} />
-        <ActionButton variant="outlined" label={t('common.cancel')} onPress={onCancel} />
-      </>
-    );
-  }
+  if (state.status === 'saved') return null;
+  if (state.status === 'uploading')
+    return <ActionButton variant="outlined" label={t('common.cancel')} onPress={onCancel} />;
   const hasFailed = state.status === 'failed';
   return (
     <>
@@ -43,7 +52,6 @@ function UploadControls({ state, onSubmit, onCancel }: UploadControlsProps): Rea
       <ActionButton
         icon={hasFailed ? 'refresh' : 'lock-outline'}
         label={t(hasFailed ? 'common.retry' : 'vault.saveDocument')}
-        isBusy={state.status === 'saved'}
         isDisabled={isOffline}
         onPress={onSubmit}
       />
@@ -51,7 +59,7 @@ function UploadControls({ state, onSubmit, onCancel }: UploadControlsProps): Rea
   );
 }
 
-/** Two steps, the file and its details. The details survive replacing the file. */
+/** The file, its details, then the upload. The details survive replacing the file. */
 export function AddDocumentScreen({ navigation }: ScreenProps<'AddDocument'>): ReactElement {
   const { t } = useTranslation();
   const showNotice = useShowNotice();
@@ -75,7 +83,6 @@ export function AddDocumentScreen({ navigation }: ScreenProps<'AddDocument'>): R
   }, [isSaved, navigation, playHaptic, showNotice, t]);
 
   const submitForm = handleSubmit((details) => {
-    Keyboard.dismiss();
     if (draft) upload.start({ ...details, idempotencyKey: draft.idempotencyKey }, draft.file);
   });
 
@@ -84,7 +91,20 @@ export function AddDocumentScreen({ navigation }: ScreenProps<'AddDocument'>): R
     setDraft(null);
   }
 
-  const isUploading = upload.state.status === 'uploading';
+  function renderStep(): ReactElement {
+    if (!draft)
+      return (
+        <FileSourceChoices onPick={(file) => setDraft({ file, idempotencyKey: generateUuid() })} />
+      );
+    if ('fraction' in upload.state) return <UploadingState fraction={upload.state.fraction} />;
+    return (
+      <ScrollContent isForm>
+        <PickedFileCard file={draft.file} onReplace={replaceFile} />
+        <DocumentFields control={control} />
+      </ScrollContent>
+    );
+  }
+
   const hasChanges = draft !== null || formState.isDirty;
   return (
     <ScreenFrame
@@ -100,23 +120,8 @@ export function AddDocumentScreen({ navigation }: ScreenProps<'AddDocument'>): R
         )
       }
     >
-      {draft ? (
-        <ScrollContent isForm>
-          <PickedFileCard file={draft.file} isDisabled={isUploading} onReplace={replaceFile} />
-          {/* An edit during the upload would not be saved. */}
-          <View style={[styles.fields, isUploading && styles.inactive]}>
-            <DocumentFields control={control} />
-          </View>
-        </ScrollContent>
-      ) : (
-        <FileSourceChoices onPick={(file) => setDraft({ file, idempotencyKey: generateUuid() })} />
-      )}
+      {renderStep()}
       <UnsavedChangesGuard hasChanges={hasChanges && !isSaved} />
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { gap: SPACING.lg },
-  inactive: { pointerEvents: 'none', opacity: 0.5 },
-});

@@ -2,20 +2,19 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
-import { AppIcon } from '@/components/AppIcon';
+import { IconTile } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { buildDataUri, type VaultFile } from '@/services/vault/importFile';
-import { SPACING, useAppTheme } from '@/theme/theme';
+import { RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
 import { useFileDescription } from './useFileDescription';
 
 interface PickedFileCardProps {
   file: VaultFile;
-  isDisabled: boolean;
   onReplace: () => void;
 }
 
-export function PickedFileCard({ file, isDisabled, onReplace }: PickedFileCardProps): ReactElement {
+export function PickedFileCard({ file, onReplace }: PickedFileCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const description = useFileDescription(file.contentType, file.bytes.length);
@@ -23,45 +22,48 @@ export function PickedFileCard({ file, isDisabled, onReplace }: PickedFileCardPr
   const source = useMemo(() => (isPdf ? null : { uri: buildDataUri(file) }), [file, isPdf]);
   return (
     <Card>
-      {source && (
-        <Image
-          accessible
-          aria-label={t('vault.photoPreview')}
-          source={source}
-          resizeMode="contain"
-          style={[styles.photo, { backgroundColor: colors.surfaceVariant }]}
-        />
-      )}
-      <View style={styles.caption}>
+      <View style={styles.row}>
         <View style={styles.description}>
-          <AppIcon name={isPdf ? 'file-pdf-box' : 'image-outline'} />
+          {source ? (
+            <Image
+              accessible
+              aria-label={t('vault.photoPreview')}
+              source={source}
+              resizeMethod="resize"
+              style={[styles.thumbnail, { borderColor: colors.outlineVariant }]}
+            />
+          ) : (
+            <IconTile name="file-pdf-box" />
+          )}
           <AppText variant="bodyMedium">{description}</AppText>
         </View>
-        <ActionButton
-          variant="text"
-          label={t('vault.replaceFile')}
-          isDisabled={isDisabled}
-          onPress={onReplace}
-        />
+        <ActionButton variant="text" label={t('vault.replaceFile')} onPress={onReplace} />
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  photo: { width: '100%', height: 140 },
-  caption: {
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingLeft: SPACING.md,
+    justifyContent: 'flex-end',
+    paddingVertical: SPACING.sm,
+    paddingLeft: SPACING.sm,
   },
   description: {
+    flexGrow: 1,
     flexShrink: 1,
+    flexBasis: 160,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingVertical: SPACING.sm,
+  },
+  thumbnail: {
+    width: TARGET_SIZE.control,
+    height: TARGET_SIZE.control,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
   },
 });

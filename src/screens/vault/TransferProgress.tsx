@@ -33,7 +33,7 @@ export function TransferProgress({
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  container: { gap: SPACING.sm, paddingHorizontal: SPACING.xl },
   track: { height: SPACING.sm, borderRadius: RADIUS.full, overflow: 'hidden' },
   bar: { height: '100%', borderRadius: RADIUS.full },
 });

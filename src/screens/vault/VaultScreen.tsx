@@ -31,21 +31,22 @@ export function VaultScreen(): ReactElement {
     assertDocumentCapacity(list.items.length);
     return Promise.resolve(navigation.navigate('AddDocument'));
   });
+  const addAction = {
+    label: t('common.add'),
+    icon: 'plus',
+    isDisabled: isOffline,
+    onPress: addition.start,
+  } as const;
 
   return (
     <ScreenFrame
       title={t('common.tabs.Vault')}
       tabIcon="folder-lock-outline"
       offlineHint={t('vault.offlineHint')}
+      action={groups.length > 0 ? addAction : undefined}
       footer={
-        list.status === 'ready' && (
-          <ActionButton
-            icon="plus"
-            label={t('vault.addDocument')}
-            isDisabled={isOffline}
-            onPress={addition.start}
-          />
-        )
+        list.status === 'ready' &&
+        groups.length === 0 && <ActionButton {...addAction} label={t('vault.addDocument')} />
       }
     >
       <PagedList

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@dastak/domain/durations';
 import { hasErrorCode } from '@dastak/domain/errors';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -93,6 +94,7 @@ export function VaultViewerScreen({ navigation, route }: ScreenProps<'VaultViewe
   const { t } = useTranslation();
   const { docId, title } = route.params;
   const showNotice = useShowNotice();
+  const isFocused = useIsFocused();
   // Read here, so that a return from the background checks the deadline before anything shows.
   const { foreground } = useDependencies().device.vault;
   const isInForeground = useSyncExternalStore(foreground.subscribe, foreground.isInForeground);
@@ -103,12 +105,15 @@ export function VaultViewerScreen({ navigation, route }: ScreenProps<'VaultViewe
   const isLinkRefused = state.status === 'failed' && hasErrorCode(state.error, 'vaultLocked');
   const isOpen = unlock !== null && !isDeleted && !isLinkRefused;
 
+  // From iOS 26 a swipe anywhere goes back by default, which would conflict with panning.
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
+
   useEffect(() => {
-    if (isOpen || !navigation.isFocused()) return;
+    if (isOpen || !isFocused) return;
     lockDocument();
     if (!isDeleted) showNotice({ tone: 'success', text: t('vault.lockedAgain') });
     navigation.goBack();
-  }, [isOpen, isDeleted, lockDocument, navigation, showNotice, t]);
+  }, [isOpen, isFocused, isDeleted, lockDocument, navigation, showNotice, t]);
 
   return (
     <ScreenFrame
@@ -145,5 +150,5 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
   },
   time: { fontVariant: ['tabular-nums'] },
-  progress: { flex: 1, justifyContent: 'center', padding: SPACING.xxl },
+  progress: { flex: 1, justifyContent: 'center', padding: SPACING.md },
 });

@@ -6,8 +6,8 @@ import { uploadVaultFile } from '@/services/firebase/vaultRepository';
 import type { VaultFile } from '@/services/vault/importFile';
 
 export type UploadState =
-  | { status: 'idle' | 'saved' }
-  | { status: 'uploading'; fraction: number }
+  | { status: 'idle' }
+  | { status: 'uploading' | 'saved'; fraction: number }
   | { status: 'failed'; errorText: string };
 
 interface DocumentUpload {
@@ -32,7 +32,7 @@ export function useDocumentUpload(): DocumentUpload {
       onProgress(0);
       try {
         await uploadVaultFile(scope, input, file, { signal, onProgress });
-        setState({ status: 'saved' });
+        setState({ status: 'saved', fraction: 1 });
       } catch (error) {
         if (!signal.aborted) throw error;
       }

@@ -51,7 +51,7 @@ test('a photo is saved with its type, suggested title and expiry date', async ()
 
   await screen.findByText('Saved to your vault');
   expect(await screen.findByRole('button', { name: /Insurance policy/ })).toHaveTextContent(
-    /Valid until 14 March 2040/,
+    /Expires 14 March 2040/,
   );
 });
 
@@ -106,7 +106,7 @@ test('offline, a document is shown with a message and its actions disabled', asy
 
   await setConnected(false);
 
-  await screen.findByText('You need the internet to open, add or change a document.');
+  await screen.findByText('Connect to open, add or change a document.');
   for (const name of ['Open', 'Edit', 'Delete'])
     expect(screen.getByRole('button', { name })).toBeDisabled();
 });
