@@ -1,5 +1,5 @@
 import { hasErrorCode } from '@dastak/domain/errors';
-import { useState, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
@@ -14,6 +14,27 @@ import { useCodeEntry } from '@/hooks/useCodeEntry';
 import type { ScreenProps } from '@/navigation/routes';
 import { useVaultAccess } from './useVaultAccess';
 
+interface CodeFrameProps extends PropsWithChildren {
+  label: string;
+  isBusy: boolean;
+  onPress: () => void;
+}
+
+/** The screen around `children`. The other props describe its main button. */
+function CodeFrame({ children, ...buttonProps }: CodeFrameProps): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  return (
+    <ScreenFrame
+      title={t('vault.codeTitle')}
+      offlineHint={t('vault.offlineHint')}
+      footer={<ActionButton {...buttonProps} isDisabled={isOffline} />}
+    >
+      {children}
+    </ScreenFrame>
+  );
+}
+
 interface CodeFormProps {
   title: string;
   verifyCode: (code: string) => Promise<void>;
@@ -23,21 +44,9 @@ interface CodeFormProps {
 function CodeForm({ title, ...codeActions }: CodeFormProps): ReactElement {
   const { t } = useTranslation();
   const owner = useOwner();
-  const isOffline = useIsOffline();
   const entry = useCodeEntry(codeActions);
   return (
-    <ScreenFrame
-      title={t('vault.codeTitle')}
-      offlineHint={t('vault.offlineHint')}
-      footer={
-        <ActionButton
-          label={t('vault.showDocument')}
-          isBusy={entry.isVerifying}
-          isDisabled={isOffline}
-          onPress={entry.submit}
-        />
-      }
-    >
+    <CodeFrame label={t('vault.showDocument')} isBusy={entry.isVerifying} onPress={entry.submit}>
       <ScrollContent isForm>
         <View>
           <AppText color="onSurfaceVariant">{t('vault.codeSentTo')}</AppText>
@@ -50,34 +59,22 @@ function CodeForm({ title, ...codeActions }: CodeFormProps): ReactElement {
           text={t('vault.codeScope', { title })}
         />
       </ScrollContent>
-    </ScreenFrame>
+    </CodeFrame>
   );
 }
 
 function LockedCodeState({ resendCode }: Pick<CodeFormProps, 'resendCode'>): ReactElement {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const resending = useAction(resendCode);
   return (
-    <ScreenFrame
-      title={t('vault.codeTitle')}
-      offlineHint={t('vault.offlineHint')}
-      footer={
-        <ActionButton
-          label={t('common.resendCode')}
-          isBusy={resending.isBusy}
-          isDisabled={isOffline}
-          onPress={resending.start}
-        />
-      }
-    >
+    <CodeFrame label={t('common.resendCode')} isBusy={resending.isBusy} onPress={resending.start}>
       <EmptyState
         tone="error"
         icon="lock-alert-outline"
         title={t('vault.codeLockedTitle')}
         body={t('vault.codeLockedBody')}
       />
-    </ScreenFrame>
+    </CodeFrame>
   );
 }
 

@@ -4,9 +4,7 @@ import type * as SeedModule from '../../../dev/demo/seedVaultDocument';
 import { enterText, openTab, press, renderApp } from './renderApp';
 import { dependencies, getLatestCode, requireInNode, seed } from './server';
 
-export const { seedVaultDocument } = requireInNode<typeof SeedModule>(
-  'dev/demo/seedVaultDocument.ts',
-);
+const { seedVaultDocument } = requireInNode<typeof SeedModule>('dev/demo/seedVaultDocument.ts');
 
 /** Launches the app for a new owner with one document, "PUC certificate", and shows its details. */
 export async function renderDocumentDetail(bytes?: Buffer) {
