@@ -58,7 +58,7 @@ export const stickerTexts = defineTexts({
     sharePdf: 'PDF प्रिंट या शेयर करें',
     shareImage: 'फ़ोटो शेयर करें',
     sizesTitle: 'PDF में एक A4 पेज पर 3 साइज़ हैं',
-    dimensions: '{{width}} × {{height}} mm',
+    dimensions: '{{width}} × {{height}} मिमी',
   },
 });
 
