@@ -8,7 +8,7 @@ import { defineCallable, defineHttpFunction, type FunctionMap } from '../platfor
 /** This many transfers of 10 MB fit in `memory`, according to the vault benchmark's peaks. */
 export const TRANSFER_CONCURRENCY = 4;
 const TRANSFER_OPTIONS: HttpsOptions = {
-  memory: '1GiB',
+  memory: '512MiB',
   concurrency: TRANSFER_CONCURRENCY,
   timeoutSeconds: 600,
 };
