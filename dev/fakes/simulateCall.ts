@@ -9,7 +9,7 @@ import { parseIndianNumber } from '@dastak/domain/phoneNumber';
 import { z } from 'zod';
 import type { Settings } from '../../functions/src/settings';
 
-export const EVENT_FAULTS = ['duplicate', 'reorder', 'loseAnswered', 'loseEnded'] as const;
+const EVENT_FAULTS = ['duplicate', 'reorder', 'loseAnswered', 'loseEnded'] as const;
 
 /** A phone number in any format, or an attempt index: 0 is the owner, 1 the first contact. */
 const calleeSchema = z.union([z.string(), z.int().min(0)]);

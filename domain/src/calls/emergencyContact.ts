@@ -3,7 +3,7 @@ import { mobileNumberSchema } from '../phoneNumber';
 import { createLineSchema } from '../text';
 
 export const MAX_CONTACT_COUNT = 3;
-export const MAX_CONTACT_NAME_LENGTH = 40;
+const MAX_CONTACT_NAME_LENGTH = 40;
 
 /** `owners/{ownerId}/emergencyContacts/{id}`. */
 export interface EmergencyContact {

@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '../durations';
 
 export const SESSION_LIFETIME_MS = 10 * MINUTE_MS;
-export const REDIAL_WINDOW_MS = 5 * MINUTE_MS;
-export const MAX_SESSION_AGE_MS = 30 * MINUTE_MS;
+const REDIAL_WINDOW_MS = 5 * MINUTE_MS;
+const MAX_SESSION_AGE_MS = 30 * MINUTE_MS;
 /** How long an expired proxy number stays reserved for its tag, so a redial reaches no stranger. */
-export const NUMBER_QUARANTINE_MS = 30 * MINUTE_MS;
-export const MAX_DIAL_COUNT = 5;
+const NUMBER_QUARANTINE_MS = 30 * MINUTE_MS;
+const MAX_DIAL_COUNT = 5;
 
 /** Binds one proxy number and one caller to one tag. It is expired from `expiresAt` on. */
 export interface ProxySession<Time = number> {
