@@ -13,11 +13,11 @@ import {
   type Statement,
 } from '@dastak/domain/account/privacyTexts';
 import type { Language } from '@dastak/domain/language';
-import { mdiShieldLockOutline } from '@mdi/js';
+import { mdiChevronDown, mdiShieldLockOutline } from '@mdi/js';
 import { createFinderHandler } from '../finder/createFinderHandler';
 import { html, type Html } from '../finder/pages/html';
 import type { Page, PageContext } from '../finder/pages/page';
-import { renderSummary } from '../finder/pages/parts';
+import { renderIcon, renderSummary } from '../finder/pages/parts';
 import { PRIVACY_PAGE_TEXTS } from './privacyPageTexts';
 
 const FUNCTION_NAME = 'showPrivacyPage';
@@ -43,7 +43,7 @@ function renderCollection(name: CollectionName, language: Language): Html {
 function renderRetentionGroup(retention: Retention, language: Language): Html {
   const names = filterCollections((policy) => policy.retention === retention);
   return html`<details>
-    <summary>${RETENTION_TEXTS[retention][language]}</summary>
+    <summary>${RETENTION_TEXTS[retention][language]}${renderIcon(mdiChevronDown)}</summary>
     <dl>${names.map((name) => renderCollection(name, language))}</dl>
   </details>`;
 }

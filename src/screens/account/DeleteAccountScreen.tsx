@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { Card, Section } from '@/components/Card';
-import { InlineNotice } from '@/components/InlineNotice';
 import { ListRow } from '@/components/ListRow';
 import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
 import { PendingListState } from '@/components/ScreenStates';
@@ -84,16 +83,18 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           body={t('account.irreversibleBody')}
         />
         {summary.unfinishedOrderCount > 0 && (
-          <InlineNotice
+          <StatementPanel
             tone="warning"
             icon="truck-outline"
             title={t('account.unfinishedOrders', { orderCount: summary.unfinishedOrderCount })}
-            text={t('account.unfinishedOrdersBody')}
-            action={{
-              label: t('account.viewOrders'),
-              onPress: () => navigation.navigate('Orders'),
-            }}
-          />
+            body={t('account.unfinishedOrdersBody')}
+          >
+            <ActionButton
+              variant="outlined"
+              label={t('account.viewOrders')}
+              onPress={() => navigation.navigate('Orders')}
+            />
+          </StatementPanel>
         )}
         <ErasedDataSection counts={summary.counts} />
         <ActionButton

@@ -1,19 +1,25 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon, type IconName } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { Panel } from '@/components/Card';
 import { ICON_SIZE, SPACING, TONE_ROLES, type Tone } from '@/theme/theme';
 
-interface StatementPanelProps {
+interface StatementPanelProps extends PropsWithChildren {
   tone: Tone;
   icon: IconName;
   title: string;
   body: string;
 }
 
-/** The statement that a screen opens with. */
-export function StatementPanel({ tone, icon, title, body }: StatementPanelProps): ReactElement {
+/** `children` follow the body. */
+export function StatementPanel({
+  tone,
+  icon,
+  title,
+  body,
+  children,
+}: StatementPanelProps): ReactElement {
   return (
     <Panel tone={tone}>
       <View style={styles.heading}>
@@ -25,6 +31,7 @@ export function StatementPanel({ tone, icon, title, body }: StatementPanelProps)
       <AppText variant="bodyMedium" color="onSurfaceVariant">
         {body}
       </AppText>
+      {children}
     </Panel>
   );
 }

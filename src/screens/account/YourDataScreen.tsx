@@ -179,13 +179,13 @@ export function YourDataScreen({ navigation }: ScreenProps<'YourData'>): ReactEl
           </Card>
         </Section>
         <ClearHistoryCard onCleared={summaries.retry} />
-        <RecipientSection />
-        <QuestionSection grievanceContact={summary?.grievanceContact} />
         <ActionButton
           variant="destructive"
           label={t('account.deleteAccount')}
           onPress={() => navigation.navigate('DeleteAccount')}
         />
+        <RecipientSection />
+        <QuestionSection grievanceContact={summary?.grievanceContact} />
       </ScrollContent>
       {selectedName && (
         <CollectionDialog name={selectedName} onDismiss={() => setSelectedName(null)} />

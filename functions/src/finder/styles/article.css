@@ -35,10 +35,19 @@ details {
   border-radius: 16px;
 }
 summary {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
   padding: 16px 0;
   color: var(--primary);
   font-weight: 700;
   cursor: pointer;
+}
+summary::-webkit-details-marker {
+  display: none;
+}
+[open] summary svg {
+  transform: scaleY(-1);
 }
 details dl {
   margin: -16px 0 16px;
