@@ -1,6 +1,7 @@
 import { browserSessionPersistence, signInWithCustomToken } from 'firebase/auth';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { createRoot } from 'react-dom/client';
+import { Dimensions } from 'react-native';
 import { createApp } from '@/app/createApp';
 import { createFirebaseClients } from '@/services/firebase/createFirebaseClients';
 import { createFakeDevice, type FakeDevice } from '../../test/fakes/device/createFakeDevice';
@@ -34,6 +35,11 @@ async function startPreview(): Promise<void> {
       device.network.setConnected(isConnected);
     },
   };
+
+  // The large-text screenshots add a style sheet; react-native-web always reports a scale of 1.
+  Dimensions.addEventListener('change', ({ window: size }) => {
+    size.fontScale = document.adoptedStyleSheets.length > 0 ? 2 : 1;
+  });
 
   document.fonts.add(await new FontFace('MaterialDesignIcons', 'url(/icons.ttf)').load());
   const customToken = parameters.get('customToken');

@@ -36,10 +36,12 @@ const ENLARGE_TEXT_SCRIPT = `{
   const sheet = new CSSStyleSheet();
   sheet.replaceSync(rules.join(''));
   document.adoptedStyleSheets = [sheet];
+  visualViewport.dispatchEvent(new Event('resize'));
 }`;
 
 const RESTORE_TEXT_SCRIPT = `{
   document.adoptedStyleSheets = [];
+  visualViewport.dispatchEvent(new Event('resize'));
   document.querySelectorAll('[data-text-index]').forEach((element) => delete element.dataset.textIndex);
 }`;
 
