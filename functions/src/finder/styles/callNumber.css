@@ -14,6 +14,8 @@
 #number {
   color: var(--primary);
   font-size: 2rem;
+  line-height: 1.25;
+  margin: 4px 0 8px;
   font-weight: 700;
   user-select: all;
 }

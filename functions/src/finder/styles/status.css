@@ -56,9 +56,8 @@ form .button {
 .code {
   margin-top: 16px;
   padding: 16px;
+  border: 2px dashed var(--outline);
   border-radius: 16px;
-  background: var(--brand);
-  color: var(--onBrand);
   font-size: 1.75rem;
   font-weight: 700;
   text-align: center;
