@@ -76,6 +76,12 @@ export default defineConfig(
   { files: ['functions/src/**'], rules: { 'no-console': 'error' } },
   restrictImports(['index.js', 'functions/src/**']),
   restrictImports(['src/**'], NATIVE_IMPORTS, FIREBASE_IMPORTS),
+  restrictImports(
+    ['src/navigation/**', 'src/screens/**'],
+    NATIVE_IMPORTS,
+    FIREBASE_IMPORTS,
+    forbidLayers('app'),
+  ),
   restrictImports(['src/components/**'], NATIVE_IMPORTS, FIREBASE_IMPORTS, forbidLayers('screens')),
   restrictImports(
     ['src/hooks/**', 'src/stores/**'],

@@ -6,6 +6,7 @@ import {
   useOwnerScope,
   useSessionStore,
 } from '@/hooks/useAppContext';
+import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { useLiveList } from '@/hooks/useLiveList';
 import { endAuthSession } from '@/services/firebase/authentication';
 import { getOwnerSource } from '@/services/firebase/ownerRepository';
@@ -19,15 +20,18 @@ function OwnerDocumentProvider({ children }: PropsWithChildren): ReactElement {
   const scope = useOwnerScope();
   const store = useSessionStore();
   const { items, isLive } = useLiveList(getOwnerSource);
+  const isInForeground = useIsInForeground();
   const owner = items[0] ?? null;
   const language = owner?.language;
   const isAccountDeleted = isLive && owner === null;
 
   useEffect(() => {
     if (isLive) return store.setState({ isServerReachable: true });
+    // The system closes a background app's connection, so the timeout starts when the app resumes.
+    if (!isInForeground) return;
     const timer = setTimeout(() => store.setState({ isServerReachable: false }), SERVER_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [isLive, store]);
+  }, [isLive, isInForeground, store]);
 
   useEffect(() => {
     if (language) store.setState({ language });

@@ -6,12 +6,12 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DependencyContext, SessionContext } from '@/hooks/useAppContext';
 import { createI18n } from '@/locales/createI18n';
-import { RootNavigator } from '@/navigation/RootNavigator';
 import type { AppDependencies } from '@/services/dependencies';
 import { removeVaultFiles } from '@/services/vault/temporaryFiles';
 import { createSessionStore, synchronizeSession } from '@/stores/sessionStore';
 import { createTheme } from '@/theme/theme';
 import { ErrorBoundary } from './ErrorBoundary';
+import { SessionRouter } from './SessionRouter';
 
 function ThemedApp(): ReactElement {
   const isDark = useColorScheme() === 'dark';
@@ -20,7 +20,7 @@ function ThemedApp(): ReactElement {
     <PaperProvider theme={theme}>
       <StatusBar barStyle="light-content" />
       <ErrorBoundary>
-        <RootNavigator />
+        <SessionRouter />
       </ErrorBoundary>
     </PaperProvider>
   );

@@ -19,7 +19,7 @@ const VARIANT_COLORS = {
   text: { text: 'primary' },
 } satisfies Record<string, ButtonColors>;
 
-interface ActionButtonProps {
+export interface ActionButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;

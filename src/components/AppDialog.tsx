@@ -1,7 +1,8 @@
 import { usePreventRemove, useNavigation, type NavigationAction } from '@react-navigation/native';
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING, useAppTheme } from '@/theme/theme';
 import { ActionButton } from './ActionButton';
@@ -17,15 +18,20 @@ interface AppDialogProps extends PropsWithChildren {
 export function AppDialog({ title, body, onDismiss, children }: AppDialogProps): ReactElement {
   const { colors } = useAppTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const animationType = useReducedMotion() ? 'none' : 'fade';
+  // A dialog over a form is centred on the window, where the keyboard would cover its buttons.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={animationType}
       onRequestClose={onDismiss}
     >
       <View
+        onAccessibilityEscape={onDismiss}
         style={[
           styles.backdrop,
           {
@@ -56,7 +62,7 @@ export function AppDialog({ title, body, onDismiss, children }: AppDialogProps):
   );
 }
 
-interface ConfirmDialogProps extends Omit<AppDialogProps, 'children'> {
+export interface ConfirmDialogProps extends Omit<AppDialogProps, 'children'> {
   confirmLabel: string;
   onConfirm: () => void;
   cancelLabel?: string;
@@ -101,7 +107,10 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
       title={t('common.discardTitle')}
       body={t('common.discardBody')}
       confirmLabel={t('common.discard')}
-      onConfirm={() => navigation.dispatch(pendingAction)}
+      onConfirm={() => {
+        setPendingAction(null);
+        navigation.dispatch(pendingAction);
+      }}
       onDismiss={() => setPendingAction(null)}
     />
   );

@@ -5,12 +5,18 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ICON_SIZE, RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { FieldLayout } from './FormTextField';
 import { PressableArea } from './PressableArea';
+
+/** By column count. `labelWidth` fits the longest word of a label at a font scale of 1. */
+const TILE_SIZES = {
+  2: { flexBasis: '45%', labelWidth: 100 },
+  3: { flexBasis: '30%', labelWidth: 68 },
+} as const;
 
 interface FormChoiceFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -31,7 +37,9 @@ export function FormChoiceField<Values extends FieldValues, Output>({
 }: FormChoiceFieldProps<Values, Output>): ReactElement {
   const { colors } = useAppTheme();
   const { field } = useController({ control, name });
-  const minWidth = columnCount === 2 ? '45%' : '30%';
+  const { fontScale } = useWindowDimensions();
+  const { flexBasis, labelWidth } = TILE_SIZES[columnCount];
+  const tileSize = { flexBasis, minWidth: labelWidth * fontScale + 2 * SPACING.sm };
   return (
     <FieldLayout label={label}>
       <View role="radiogroup" style={styles.grid}>
@@ -47,7 +55,8 @@ export function FormChoiceField<Values extends FieldValues, Output>({
               onPress={() => field.onChange(option.value)}
               style={[
                 styles.tile,
-                { minWidth, backgroundColor: isSelected ? colors.primary : colors.surfaceVariant },
+                tileSize,
+                { backgroundColor: isSelected ? colors.primary : colors.surfaceVariant },
               ]}
             >
               <AppIcon

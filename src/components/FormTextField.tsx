@@ -1,4 +1,11 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import {
   useController,
   type Control,
@@ -9,18 +16,26 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useErrorText } from '@/hooks/useErrorText';
 import { RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
 import { AppText } from './AppText';
+import { useScrollIntoView } from './ScrollContent';
 
 interface FieldLayoutProps extends PropsWithChildren {
   label: string;
   hint?: string;
   errorText?: string;
+  ref?: Ref<View>;
 }
 
 /** A bold label above a control, and below it the hint, which an error replaces. */
-export function FieldLayout({ label, hint, errorText, children }: FieldLayoutProps): ReactElement {
+export function FieldLayout({
+  label,
+  hint,
+  errorText,
+  ref,
+  children,
+}: FieldLayoutProps): ReactElement {
   const message = errorText ?? hint;
   return (
-    <View style={styles.field}>
+    <View ref={ref} collapsable={false} style={styles.field}>
       <AppText variant="labelLarge">{label}</AppText>
       {children}
       {message !== undefined && (
@@ -57,16 +72,20 @@ export function FormTextField<Values extends FieldValues, Output>({
 }: FormTextFieldProps<Values, Output>): ReactElement {
   const { colors, fonts, dark } = useAppTheme();
   const getErrorText = useErrorText();
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, formState } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.outline;
+  const errorText = fieldState.error && getErrorText(fieldState.error.message);
+  const layoutRef = useRef<View>(null);
+  const scrollIntoView = useScrollIntoView(layoutRef);
+
+  // `submitCount` covers a repeated submission, which changes neither the focus nor the error.
+  useEffect(() => {
+    if (isFocused) scrollIntoView();
+  }, [isFocused, errorText, formState.submitCount, scrollIntoView]);
 
   return (
-    <FieldLayout
-      label={label}
-      hint={hint}
-      errorText={fieldState.error && getErrorText(fieldState.error.message)}
-    >
+    <FieldLayout ref={layoutRef} label={label} hint={hint} errorText={errorText}>
       <View style={styles.line}>
         {prefix !== undefined && (
           <View style={[styles.prefix, { backgroundColor: colors.surfaceVariant }]}>
@@ -77,6 +96,7 @@ export function FormTextField<Values extends FieldValues, Output>({
           {...inputProps}
           ref={field.ref}
           aria-label={label}
+          accessibilityHint={errorText ?? hint}
           value={field.value}
           onChangeText={field.onChange}
           onFocus={() => setIsFocused(true)}

@@ -10,6 +10,7 @@ import { RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
 import { ActionButton } from './ActionButton';
 import { FieldLayout } from './FormTextField';
 import { MAX_BAR_FONT_SCALE } from './ScreenHeader';
+import { useScrollIntoView } from './ScrollContent';
 
 function ResendButton({ entry }: { entry: CodeEntry }): ReactElement {
   const { t } = useTranslation();
@@ -31,6 +32,10 @@ export function OneTimeCodeField({ entry }: { entry: CodeEntry }): ReactElement 
   const { t } = useTranslation();
   const { colors, fonts } = useAppTheme();
   const inputRef = useRef<OtpInputRef>(null);
+  const layoutRef = useRef<View>(null);
+  const scrollIntoView = useScrollIntoView(layoutRef);
+
+  useEffect(scrollIntoView, [scrollIntoView, entry.errorText]);
 
   // OtpInput drops a pasted code that contains a space, so its text handler is replaced below and
   // the normalised code is passed back to it here.
@@ -38,7 +43,7 @@ export function OneTimeCodeField({ entry }: { entry: CodeEntry }): ReactElement 
 
   return (
     <View style={styles.container}>
-      <FieldLayout label={t('common.codeLabel')} errorText={entry.errorText}>
+      <FieldLayout ref={layoutRef} label={t('common.codeLabel')} errorText={entry.errorText}>
         <OtpInput
           ref={inputRef}
           numberOfDigits={CODE_LENGTH}

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOffline } from '@/hooks/useAppContext';
 import { SPACING, useAppTheme } from '@/theme/theme';
@@ -13,10 +13,12 @@ interface ScreenBodyProps extends PropsWithChildren {
   footer?: ReactNode;
   /** A tab bar below the screen already clears the home indicator. */
   hasTabBar?: boolean;
+  /** Aligns the footer with the wider padding of a form. */
+  isForm?: boolean;
 }
 
 /** Everything of a screen but its header: safe areas, keyboard avoidance, notice and footer. */
-export function ScreenBody({ footer, hasTabBar, children }: ScreenBodyProps): ReactElement {
+export function ScreenBody({ footer, hasTabBar, isForm, children }: ScreenBodyProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const safeAreaStyle = {
@@ -30,20 +32,20 @@ export function ScreenBody({ footer, hasTabBar, children }: ScreenBodyProps): Re
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>{children}</View>
         <SessionNotice />
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <View style={[styles.footer, isForm && styles.formFooter]}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>
   );
 }
 
-interface ScreenFrameProps extends ScreenHeaderProps, PropsWithChildren {
-  footer?: ReactNode;
+export interface ScreenFrameProps extends ScreenHeaderProps, Omit<ScreenBodyProps, 'hasTabBar'> {
   /** What the Offline banner says is unavailable on this screen. */
   offlineHint?: string;
 }
 
 export function ScreenFrame({
   footer,
+  isForm,
   offlineHint,
   children,
   ...headerProps
@@ -51,7 +53,7 @@ export function ScreenFrame({
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   return (
-    <ScreenBody footer={footer} hasTabBar={headerProps.tabIcon !== undefined}>
+    <ScreenBody footer={footer} isForm={isForm} hasTabBar={headerProps.tabIcon !== undefined}>
       <ScreenHeader {...headerProps} />
       {isOffline && (
         <InlineNotice
@@ -67,24 +69,8 @@ export function ScreenFrame({
   );
 }
 
-/** A screen's scrolling content. A form has wider padding and gaps. */
-export function ScrollContent({
-  isForm,
-  children,
-}: PropsWithChildren<{ isForm?: boolean }>): ReactElement {
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, isForm && styles.form]}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   footer: { padding: SPACING.md, paddingTop: SPACING.sm, gap: SPACING.sm },
-  content: { flexGrow: 1, padding: SPACING.md, gap: SPACING.md },
-  form: { padding: SPACING.lg, gap: SPACING.lg },
+  formFooter: { paddingHorizontal: SPACING.lg },
 });

@@ -14,7 +14,7 @@ import {
 import { ActionButton } from './ActionButton';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
-import { ScrollContent } from './ScreenFrame';
+import { ScrollContent } from './ScrollContent';
 
 const SKELETON_ROW_KEYS = ['first', 'second', 'third', 'fourth'];
 

@@ -8,10 +8,12 @@ interface ActionOptions {
   /** Shows the error somewhere specific, such as beside a field. The default is a notice. */
   onError?: (errorText: string, error: unknown) => void;
   worksOffline?: boolean;
+  /** For a write that the screen shows before the server confirms it, such as a switch's. */
+  allowsConcurrentRuns?: boolean;
 }
 
 export interface Action<Arguments extends unknown[]> {
-  /** Never rejects, and does nothing while a previous run is in progress. */
+  /** Never rejects, and by default does nothing while a previous run is in progress. */
   run: (...values: Arguments) => Promise<void>;
   /** `run` without its promise, for an event handler. */
   start: (...values: Arguments) => void;
@@ -21,7 +23,7 @@ export interface Action<Arguments extends unknown[]> {
 /** Runs something that the owner asked for: refused offline, once at a time, with its error shown. */
 export function useAction<Arguments extends unknown[]>(
   perform: (...values: Arguments) => Promise<unknown>,
-  { onError, worksOffline = false }: ActionOptions = {},
+  { onError, worksOffline = false, allowsConcurrentRuns = false }: ActionOptions = {},
 ): Action<Arguments> {
   const { crashReporter } = useDependencies().device;
   const isOffline = useIsOffline();
@@ -30,11 +32,11 @@ export function useAction<Arguments extends unknown[]>(
   const playHaptic = useHaptics();
   const [isBusy, setIsBusy] = useState(false);
   // State changes only on the next render, which a second press can precede.
-  const isRunning = useRef(false);
+  const activeRunCount = useRef(0);
 
   async function run(...values: Arguments): Promise<void> {
-    if (isRunning.current) return;
-    isRunning.current = true;
+    if (activeRunCount.current > 0 && !allowsConcurrentRuns) return;
+    activeRunCount.current++;
     setIsBusy(true);
     try {
       if (isOffline && !worksOffline) throw new DomainError('offline');
@@ -45,8 +47,8 @@ export function useAction<Arguments extends unknown[]>(
       if (onError) onError(getErrorText(error), error);
       else showNotice({ tone: 'error', text: getErrorText(error) });
     } finally {
-      isRunning.current = false;
-      setIsBusy(false);
+      activeRunCount.current--;
+      setIsBusy(activeRunCount.current > 0);
     }
   }
 

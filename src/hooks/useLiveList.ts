@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { OwnerScope } from '@/services/dependencies';
 import { PAGE_SIZE, type ListSource } from '@/services/firebase/documents';
+import { subscribeWithRetry } from '@/services/firebase/subscribeWithRetry';
 import { readOwnerValue, writeOwnerValue } from '@/services/ownerStorage';
 import { useIsOffline, useOwnerScope } from './useAppContext';
 
@@ -58,7 +59,8 @@ export function useLiveList<Item>(
       .then((storedItems) => setState((state) => ({ ...state, items: state.items ?? storedItems })))
       .catch(report);
 
-    return source.subscribe(
+    return subscribeWithRetry(
+      source,
       maxCount,
       (snapshot) => {
         // Firestore's cache starts empty on each launch, so its snapshots never replace the items.

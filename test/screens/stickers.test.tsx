@@ -1,6 +1,5 @@
 import { buildScanUrl } from '@dastak/domain/tags/tagCode';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import type { CameraAccess } from '@/services/device/sticker/StickerDevice';
 import { FUNCTIONS_URL } from '../../dev/addresses';
 import type * as StickerSeedModule from '../../dev/demo/seedSticker';
@@ -86,10 +85,9 @@ test('a blocked camera offers the system settings', async () => {
 });
 
 test('the scanner opens when the app resumes with camera access', async () => {
-  const { camera } = await openLinkSticker('blocked');
+  const { camera, foreground } = await openLinkSticker('blocked');
   await screen.findByLabelText('Sticker code');
   camera.access = 'granted';
-  const [, onAppStateChange] = jest.mocked(AppState).addEventListener.mock.lastCall!;
-  act(() => onAppStateChange('active'));
+  act(() => foreground.setInForeground(true));
   expect(await screen.findByLabelText('Camera view')).toBeOnTheScreen();
 });

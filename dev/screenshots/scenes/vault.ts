@@ -92,9 +92,9 @@ async function capturePhotoViewer(context: SceneContext, owner: SeededOwner): Pr
   await capture('photo');
   await clickControl(context, t('vault.zoomIn'));
   await capture('photo-zoomed');
-  await page.evaluate('dastakPreview.device.vault.foreground.setInForeground(false)');
+  await page.evaluate('dastakPreview.device.foreground.setInForeground(false)');
   await capture('hidden');
-  await page.evaluate('dastakPreview.device.vault.foreground.setInForeground(true)');
+  await page.evaluate('dastakPreview.device.foreground.setInForeground(true)');
   await clickControl(context, t('vault.lockNow'));
   await waitForNotice(context, t('vault.lockedAgain'));
   await clickControl(context, t('common.back'));

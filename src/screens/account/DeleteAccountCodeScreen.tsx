@@ -4,11 +4,7 @@ import {
 } from '@dastak/domain/account/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ActionButton } from '@/components/ActionButton';
-import { AppText } from '@/components/AppText';
-import { OneTimeCodeField } from '@/components/OneTimeCodeField';
-import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
+import { OneTimeCodeScreen } from '@/components/OneTimeCodeScreen';
 import { useOwner, useOwnerScope, useShowNotice } from '@/hooks/useAppContext';
 import { useCodeEntry } from '@/hooks/useCodeEntry';
 import { endAuthSession } from '@/services/firebase/authentication';
@@ -31,26 +27,17 @@ export function DeleteAccountCodeScreen(): ReactElement {
   });
 
   return (
-    <ScreenFrame
+    <OneTimeCodeScreen
       title={t('account.deleteTitle')}
       offlineHint={t('account.offlineHint')}
-      footer={
-        <ActionButton
-          variant="destructive"
-          icon="delete-outline"
-          label={t('account.deleteAccount')}
-          isBusy={entry.isVerifying}
-          onPress={entry.submit}
-        />
-      }
-    >
-      <ScrollContent isForm>
-        <View>
-          <AppText color="onSurfaceVariant">{t('account.codeSentTo')}</AppText>
-          <AppText variant="headlineSmall">{owner?.maskedPhone}</AppText>
-        </View>
-        <OneTimeCodeField entry={entry} />
-      </ScrollContent>
-    </ScreenFrame>
+      entry={entry}
+      sentToText={t('account.codeSentTo')}
+      phone={owner?.maskedPhone}
+      submitButton={{
+        variant: 'destructive',
+        icon: 'delete-outline',
+        label: t('account.deleteAccount'),
+      }}
+    />
   );
 }

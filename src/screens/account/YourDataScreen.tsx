@@ -14,10 +14,12 @@ import type { IconName } from '@/components/AppIcon';
 import { Card, Section } from '@/components/Card';
 import { InlineNotice } from '@/components/InlineNotice';
 import { ListRow } from '@/components/ListRow';
-import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { ScrollContent } from '@/components/ScrollContent';
 import { useAction } from '@/hooks/useAction';
 import { useIsOffline, useLanguage, useOwnerScope, useShowNotice } from '@/hooks/useAppContext';
 import { useLiveList } from '@/hooks/useLiveList';
+import { usePrivacyPage } from '@/hooks/usePrivacyPage';
 import type { ScreenProps } from '@/navigation/routes';
 import { getDataSummarySource } from '@/services/firebase/accountRepository';
 import { callFunction } from '@/services/firebase/callFunction';
@@ -93,12 +95,9 @@ function RecipientSection(): ReactElement {
 
 function QuestionSection({ grievanceContact }: { grievanceContact?: string }): ReactElement {
   const { t } = useTranslation();
-  const { config, device } = useOwnerScope();
-  const language = useLanguage();
+  const { device } = useOwnerScope();
   const showNotice = useShowNotice();
-  const openingPage = useAction(() =>
-    device.links.open(`${config.PUBLIC_BASE_URL}/showPrivacyPage?lang=${language}`),
-  );
+  const openPrivacyPage = usePrivacyPage();
 
   function composeEmail(address: string): void {
     device.links.open(`mailto:${address}`).catch(() => {
@@ -113,7 +112,7 @@ function QuestionSection({ grievanceContact }: { grievanceContact?: string }): R
         <ListRow
           icon="text-box-outline"
           title={t('account.privacyPage')}
-          onPress={openingPage.start}
+          onPress={openPrivacyPage}
         />
         {grievanceContact !== undefined && (
           <ListRow

@@ -38,9 +38,10 @@ function OfferDialog(props: OfferDialogProps): ReactElement {
 }
 
 /** Asks once per sign-in, when the owner has a tag. */
-function PermissionPrompt({ onAccept }: { onAccept: () => void }): ReactElement | null {
+function usePermissionOffer(): OfferDialogProps | null {
   const { t } = useTranslation();
   const scope = useOwnerScope();
+  const { status, isLoaded, request } = useNotificationPermission();
   const hasTag = useLiveList(getTagListSource).items.length > 0;
   const [isUnanswered, setIsUnanswered] = useState(false);
   const { report } = scope.device.crashReporter;
@@ -51,52 +52,49 @@ function PermissionPrompt({ onAccept }: { onAccept: () => void }): ReactElement 
       .catch(report);
   }, [scope, report]);
 
-  function closePrompt(): void {
-    setIsUnanswered(false);
-    writeOwnerValue(scope, PROMPT_ANSWERED_KEY, true).catch(report);
-  }
-
-  if (!hasTag || !isUnanswered) return null;
-  return (
-    <OfferDialog
-      title={t('alerts.permissionTitle')}
-      reason={t('alerts.permissionReason')}
-      icon="bell-ring-outline"
-      acceptLabel={t('alerts.enableNotifications')}
-      onAccept={onAccept}
-      onClose={closePrompt}
-    />
-  );
+  if (!isLoaded || status !== 'undetermined' || !hasTag || !isUnanswered) return null;
+  return {
+    title: t('alerts.permissionTitle'),
+    reason: t('alerts.permissionReason'),
+    icon: 'bell-ring-outline',
+    acceptLabel: t('alerts.enableNotifications'),
+    onAccept: () => void request(),
+    onClose() {
+      setIsUnanswered(false);
+      writeOwnerValue(scope, PROMPT_ANSWERED_KEY, true).catch(report);
+    },
+  };
 }
 
-/** The WhatsApp offer after a sign-in, then the notification request; one dialog at a time. */
-export function AlertPrompts(): ReactElement | null {
+/** Asks after a sign-in, unless the owner has opted in. */
+function useWhatsAppOffer(): OfferDialogProps | null {
   const { t } = useTranslation();
   const store = useSessionStore();
-  const owner = useOwner();
   const hasJustSignedIn = useSession((state) => state.hasJustSignedIn);
-  const { status, isLoaded, request } = useNotificationPermission();
   const optIn = useWhatsAppOptIn();
-  const isOptedIn = owner?.whatsappOptIn;
+  const isOptedIn = useOwner()?.whatsappOptIn;
 
   // Without this, turning WhatsApp off in Settings would bring up the offer.
   useEffect(() => {
     if (isOptedIn) store.setState({ hasJustSignedIn: false });
   }, [isOptedIn, store]);
 
-  if (!owner) return null;
-  if (hasJustSignedIn && !isOptedIn) {
-    return (
-      <OfferDialog
-        title={t('alerts.whatsAppTitle')}
-        reason={t('alerts.whatsAppReason')}
-        icon="whatsapp"
-        acceptLabel={t('alerts.enableWhatsApp')}
-        onAccept={optIn.start}
-        onClose={() => store.setState({ hasJustSignedIn: false })}
-      />
-    );
-  }
-  if (!isLoaded || status !== 'undetermined') return null;
-  return <PermissionPrompt onAccept={() => void request()} />;
+  if (!hasJustSignedIn || isOptedIn) return null;
+  return {
+    title: t('alerts.whatsAppTitle'),
+    reason: t('alerts.whatsAppReason'),
+    icon: 'whatsapp',
+    acceptLabel: t('alerts.enableWhatsApp'),
+    onAccept: optIn.start,
+    onClose: () => store.setState({ hasJustSignedIn: false }),
+  };
+}
+
+/** Both offers share one `Modal`, because iOS cannot present a second while the first is closing. */
+export function AlertPrompts(): ReactElement | null {
+  const owner = useOwner();
+  const whatsAppOffer = useWhatsAppOffer();
+  const permissionOffer = usePermissionOffer();
+  const offer = whatsAppOffer ?? permissionOffer;
+  return owner && offer ? <OfferDialog {...offer} /> : null;
 }

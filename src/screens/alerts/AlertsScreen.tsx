@@ -56,10 +56,13 @@ export function AlertsScreen({
   );
 
   const markingAllRead = useAction(() => markAllAlertsRead(scope));
-  const replying = useAction(async (alertId: string, replyKey: ReplyKey) => {
-    await saveReply(scope, alertId, replyKey);
-    playHaptic('success');
-  });
+  const replying = useAction(
+    async (alertId: string, replyKey: ReplyKey) => {
+      await saveReply(scope, alertId, replyKey);
+      playHaptic('success');
+    },
+    { allowsConcurrentRuns: true },
+  );
   const replyAlert = alerts.find((alert) => alert.id === replyAlertId && canReply(alert, now));
 
   function getHeading({ id, at }: WithId<ScanEvent>): string {

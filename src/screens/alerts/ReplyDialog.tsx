@@ -1,6 +1,6 @@
 import { REPLY_KEYS, REPLY_TEXTS, type ReplyKey } from '@dastak/domain/scans/presets';
 import type { ScanEvent } from '@dastak/domain/scans/scanEvent';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ActionButton';
 import { AppDialog } from '@/components/AppDialog';
@@ -8,9 +8,7 @@ import type { IconName } from '@/components/AppIcon';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { useLanguage } from '@/hooks/useAppContext';
-import { useLiveList } from '@/hooks/useLiveList';
-import type { OwnerScope } from '@/services/dependencies';
-import { getTagSource } from '@/services/firebase/tagRepository';
+import { useTag } from '@/hooks/useTag';
 
 const REPLY_ICONS: Record<ReplyKey, IconName> = {
   onMyWay: 'walk',
@@ -29,8 +27,7 @@ export function ReplyDialog({ alert, onSelect, onDismiss }: ReplyDialogProps): R
   const { t } = useTranslation();
   const language = useLanguage();
   const { tagId, tagLabel } = alert;
-  const getSource = useCallback((scope: OwnerScope) => getTagSource(scope, tagId), [tagId]);
-  const [tag] = useLiveList(getSource).items;
+  const [tag] = useTag(tagId).items;
   const acceptsCalls = tag?.status === 'active' && tag.allowCall;
 
   return (

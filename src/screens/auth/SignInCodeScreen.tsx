@@ -2,11 +2,7 @@ import { requestCodeContract } from '@dastak/domain/auth/contracts';
 import { formatMobileNumber } from '@dastak/domain/phoneNumber';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ActionButton } from '@/components/ActionButton';
-import { AppText } from '@/components/AppText';
-import { OneTimeCodeField } from '@/components/OneTimeCodeField';
-import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
+import { OneTimeCodeScreen } from '@/components/OneTimeCodeScreen';
 import { useDependencies, useLanguage } from '@/hooks/useAppContext';
 import { useCodeEntry } from '@/hooks/useCodeEntry';
 import type { ScreenProps } from '@/navigation/routes';
@@ -24,19 +20,12 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
   });
 
   return (
-    <ScreenFrame
+    <OneTimeCodeScreen
       title={t('auth.codeTitle')}
-      footer={
-        <ActionButton label={t('auth.signIn')} isBusy={entry.isVerifying} onPress={entry.submit} />
-      }
-    >
-      <ScrollContent isForm>
-        <View>
-          <AppText color="onSurfaceVariant">{t('auth.codeSentTo')}</AppText>
-          <AppText variant="headlineSmall">{formatMobileNumber(phone)}</AppText>
-        </View>
-        <OneTimeCodeField entry={entry} />
-      </ScrollContent>
-    </ScreenFrame>
+      entry={entry}
+      sentToText={t('auth.codeSentTo')}
+      phone={formatMobileNumber(phone)}
+      submitButton={{ label: t('auth.signIn') }}
+    />
   );
 }

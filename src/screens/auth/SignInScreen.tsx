@@ -4,7 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
@@ -15,8 +15,10 @@ import { AppIcon } from '@/components/AppIcon';
 import { PressableArea } from '@/components/PressableArea';
 import { ScreenBody } from '@/components/ScreenFrame';
 import { HeaderButton, MAX_BAR_FONT_SCALE } from '@/components/ScreenHeader';
+import { ScrollContent } from '@/components/ScrollContent';
 import { useAction } from '@/hooks/useAction';
 import { useDependencies, useLanguage, useSessionStore } from '@/hooks/useAppContext';
+import { usePrivacyPage } from '@/hooks/usePrivacyPage';
 import type { ScreenProps } from '@/navigation/routes';
 import { callFunction } from '@/services/firebase/callFunction';
 import { ICON_SIZE, SPACING, useAppTheme } from '@/theme/theme';
@@ -52,13 +54,9 @@ function SignInHero(): ReactElement {
 
 function PrivacyPromise(): ReactElement {
   const { t } = useTranslation();
-  const { config, device } = useDependencies();
-  const language = useLanguage();
-  const opening = useAction(() =>
-    device.links.open(`${config.PUBLIC_BASE_URL}/showPrivacyPage?lang=${language}`),
-  );
+  const openPrivacyPage = usePrivacyPage();
   return (
-    <PressableArea role="link" onPress={opening.start}>
+    <PressableArea role="link" onPress={openPrivacyPage}>
       <Panel style={styles.promise}>
         <AppIcon name="shield-lock-outline" size={ICON_SIZE.tile} />
         <View style={styles.fill}>
@@ -93,25 +91,23 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 
   return (
     <ScreenBody
+      isForm
       footer={
         <ActionButton label={t('auth.sendCode')} isBusy={sending.isBusy} onPress={sending.start} />
       }
     >
       <View style={{ height: top, backgroundColor: colors.header }} />
-      <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
-        <SignInHero />
-        <View style={styles.form}>
-          <FormPhoneField
-            control={control}
-            name="phone"
-            label={t('auth.phoneLabel')}
-            hint={t('auth.phoneHint')}
-            returnKeyType="done"
-            onSubmitEditing={() => sending.start()}
-          />
-          <PrivacyPromise />
-        </View>
-      </ScrollView>
+      <ScrollContent isForm header={<SignInHero />}>
+        <FormPhoneField
+          control={control}
+          name="phone"
+          label={t('auth.phoneLabel')}
+          hint={t('auth.phoneHint')}
+          returnKeyType="done"
+          onSubmitEditing={() => sending.start()}
+        />
+        <PrivacyPromise />
+      </ScrollContent>
     </ScreenBody>
   );
 }
@@ -120,7 +116,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   hero: { padding: SPACING.lg, gap: SPACING.sm },
   brandLine: { flexDirection: 'row', alignItems: 'center', gap: 12, marginBottom: SPACING.md },
-  form: { padding: SPACING.lg, gap: SPACING.lg },
   promise: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   link: { textDecorationLine: 'underline' },
 });

@@ -39,6 +39,7 @@ function BlockButton({
       variant={isBlocked ? 'tonal' : 'outlined'}
       label={t(isBlocked ? 'calls.unblock' : 'calls.block')}
       accessibilityLabel={t(isBlocked ? 'calls.unblockCaller' : 'calls.blockCaller', { caller })}
+      isBusy={toggle.isBusy}
       isDisabled={isOffline}
       onPress={toggle.start}
       style={styles.button}

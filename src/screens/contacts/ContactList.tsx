@@ -41,15 +41,18 @@ export function ContactList({ contacts }: { contacts: WithId<EmergencyContact>[]
   const scope = useOwnerScope();
   // The pan starts just after the long press, which leaves scrolling and the back swipe alone.
   const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20), []);
-  const move = useAction(async ({ from, to }: ReorderableListReorderEvent) => {
-    await saveContactOrder(
-      scope,
-      reorderItems(contacts, from, to).map(({ id }) => id),
-    );
-    AccessibilityInfo.announceForAccessibility(
-      t('contacts.moved', { name: contacts[from]?.name, priority: to + 1 }),
-    );
-  });
+  const move = useAction(
+    async ({ from, to }: ReorderableListReorderEvent) => {
+      await saveContactOrder(
+        scope,
+        reorderItems(contacts, from, to).map(({ id }) => id),
+      );
+      AccessibilityInfo.announceForAccessibility(
+        t('contacts.moved', { name: contacts[from]?.name, priority: to + 1 }),
+      );
+    },
+    { allowsConcurrentRuns: true },
+  );
 
   return (
     <ReorderableList

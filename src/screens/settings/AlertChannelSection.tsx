@@ -21,10 +21,13 @@ export function AlertChannelSection({ owner }: { owner: Owner }): ReactElement {
   const isOffline = useIsOffline();
   const permission = useNotificationPermission();
   const settingsOpening = useAction(scope.device.links.openAppSettings, { worksOffline: true });
-  const update = useAction(async (changes: OwnerChanges) => {
-    await updateOwner(scope, changes);
-    if (changes.pushEnabled && permission.status === 'undetermined') await permission.request();
-  });
+  const update = useAction(
+    async (changes: OwnerChanges) => {
+      await updateOwner(scope, changes);
+      if (changes.pushEnabled && permission.status === 'undetermined') await permission.request();
+    },
+    { allowsConcurrentRuns: true },
+  );
 
   return (
     <Section title={t('settings.channels')}>

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { ScrollContent } from '@/components/ScrollContent';
 
 const ENTRIES = [
   { routeName: 'EmergencyContacts', textKey: 'contacts', icon: 'account-heart-outline' },

@@ -1,12 +1,12 @@
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@dastak/domain/language';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/components/ActionButton';
-import { ConfirmDialog } from '@/components/AppDialog';
 import { AppText } from '@/components/AppText';
 import { Card, Section } from '@/components/Card';
+import { ConfirmButton } from '@/components/ConfirmButton';
 import { ChoiceCard, ListRow, RadioRow } from '@/components/ListRow';
-import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { ScrollContent } from '@/components/ScrollContent';
 import { APP_VERSION } from '@/config/appConfig';
 import { useAction } from '@/hooks/useAction';
 import { useIsOffline, useLanguage, useOwner, useOwnerScope } from '@/hooks/useAppContext';
@@ -20,7 +20,9 @@ function LanguageSection(): ReactElement {
   const scope = useOwnerScope();
   const isOffline = useIsOffline();
   const currentLanguage = useLanguage();
-  const update = useAction((language: Language) => updateOwner(scope, { language }));
+  const update = useAction((language: Language) => updateOwner(scope, { language }), {
+    allowsConcurrentRuns: true,
+  });
   return (
     <Section title={t('settings.language')}>
       <Card>
@@ -45,29 +47,19 @@ function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const phone = useOwner()?.maskedPhone ?? t('common.appName');
   const signOut = useSignOut();
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <>
-      <ActionButton
-        variant="outlined"
-        icon="logout"
-        label={t('settings.signOut')}
-        isBusy={signOut.isBusy}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmDialog
-          title={t('settings.signOutTitle', { phone })}
-          body={t('settings.signOutBody')}
-          confirmLabel={t('settings.confirmSignOut')}
-          onConfirm={() => {
-            setIsConfirming(false);
-            signOut.start();
-          }}
-          onDismiss={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      variant="outlined"
+      icon="logout"
+      label={t('settings.signOut')}
+      isBusy={signOut.isBusy}
+      dialog={{
+        title: t('settings.signOutTitle', { phone }),
+        body: t('settings.signOutBody'),
+        confirmLabel: t('settings.confirmSignOut'),
+      }}
+      onConfirm={signOut.start}
+    />
   );
 }
 

@@ -7,11 +7,10 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ActionButton';
-import { AppDialog, UnsavedChangesGuard } from '@/components/AppDialog';
+import { AppDialog } from '@/components/AppDialog';
 import { AppText } from '@/components/AppText';
 import { Section } from '@/components/Card';
-import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
-import { useIsOffline } from '@/hooks/useAppContext';
+import { FormScreen } from '@/components/FormScreen';
 import type { ScreenProps } from '@/navigation/routes';
 import { AddressFields } from './AddressFields';
 import { OrderSummary } from './OrderSummary';
@@ -65,7 +64,6 @@ function PriceChangeDialog({
 
 export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): ReactElement {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const form = useForm({ resolver: zodResolver(checkoutSchema), defaultValues: EMPTY_DETAILS });
   const [pin, method] = useWatch({ control: form.control, name: ['address.pin', 'method'] });
   const placement = usePlaceOrder(form, params);
@@ -75,34 +73,30 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
   const cartTotalPaise = computeTotals(params.items).totalPaise;
 
   return (
-    <ScreenFrame
+    <FormScreen
       title={t('shop.checkoutTitle')}
       offlineHint={t('shop.offlineHint')}
-      footer={
-        <ActionButton
-          label={t(`shop.submit.${method}`, { amount: formatPaise(totals.totalPaise) })}
-          isBusy={placement.isBusy}
-          isDisabled={isOffline}
-          onPress={() => placement.start(cartTotalPaise)}
-        />
-      }
+      submitButton={{
+        label: t(`shop.submit.${method}`, { amount: formatPaise(totals.totalPaise) }),
+        isBusy: placement.isBusy,
+        onPress: () => placement.start(cartTotalPaise),
+      }}
+      hasChanges={form.formState.isDirty}
     >
-      <ScrollContent isForm>
-        <AppText role="heading" variant="titleMedium">
-          {t('shop.addressSection')}
-        </AppText>
-        <AddressFields form={form} />
-        <Section title={t('shop.paymentSection')}>
-          <PaymentMethodField
-            method={method}
-            cashRefusal={getCashRefusal(totals.totalPaise, pin)}
-            onChange={(selectedMethod) => form.setValue('method', selectedMethod)}
-          />
-        </Section>
-        <Section title={t('shop.summarySection')}>
-          <OrderSummary items={items} totals={totals} />
-        </Section>
-      </ScrollContent>
+      <AppText role="heading" variant="titleMedium">
+        {t('shop.addressSection')}
+      </AppText>
+      <AddressFields form={form} />
+      <Section title={t('shop.paymentSection')}>
+        <PaymentMethodField
+          method={method}
+          cashRefusal={getCashRefusal(totals.totalPaise, pin)}
+          onChange={(selectedMethod) => form.setValue('method', selectedMethod)}
+        />
+      </Section>
+      <Section title={t('shop.summarySection')}>
+        <OrderSummary items={items} totals={totals} />
+      </Section>
       {placement.changedTotalPaise !== null && (
         <PriceChangeDialog
           oldTotalPaise={cartTotalPaise}
@@ -111,7 +105,6 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
           onDismiss={placement.declineChangedTotal}
         />
       )}
-      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !placement.isBusy} />
-    </ScreenFrame>
+    </FormScreen>
   );
 }

@@ -8,16 +8,17 @@ import {
   type Order,
 } from '@dastak/domain/shop/order';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ActionButton';
-import { ConfirmDialog } from '@/components/AppDialog';
 import { AppIcon } from '@/components/AppIcon';
 import { Card, Section } from '@/components/Card';
+import { ConfirmButton } from '@/components/ConfirmButton';
 import { ListRow } from '@/components/ListRow';
 import { PressableArea } from '@/components/PressableArea';
-import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
+import { ScreenFrame } from '@/components/ScreenFrame';
 import { PendingListState } from '@/components/ScreenStates';
+import { ScrollContent } from '@/components/ScrollContent';
 import { useAction } from '@/hooks/useAction';
 import { useDependencies, useIsOffline, useOwnerScope, useShowNotice } from '@/hooks/useAppContext';
 import { useLiveList } from '@/hooks/useLiveList';
@@ -74,32 +75,23 @@ function CancelOrderButton({ order }: { order: WithId<Order> }): ReactElement {
   const { t } = useTranslation();
   const scope = useOwnerScope();
   const showNotice = useShowNotice();
-  const [isConfirming, setIsConfirming] = useState(false);
   const cancellation = useAction(async () => {
-    setIsConfirming(false);
     await callFunction(scope, cancelOrderContract, { orderId: order.id });
     showNotice({ tone: 'success', text: t('orders.cancelled') });
   });
   return (
-    <>
-      <ActionButton
-        variant="destructive"
-        label={t('orders.cancel')}
-        isBusy={cancellation.isBusy}
-        isDisabled={useIsOffline()}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmDialog
-          title={t('orders.cancelTitle')}
-          body={t('orders.cancelBody', { orderNumber: formatOrderNumber(order.orderNumber) })}
-          cancelLabel={t('orders.keep')}
-          confirmLabel={t('orders.confirmCancel')}
-          onConfirm={cancellation.start}
-          onDismiss={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      label={t('orders.cancel')}
+      isBusy={cancellation.isBusy}
+      isDisabled={useIsOffline()}
+      dialog={{
+        title: t('orders.cancelTitle'),
+        body: t('orders.cancelBody', { orderNumber: formatOrderNumber(order.orderNumber) }),
+        cancelLabel: t('orders.keep'),
+        confirmLabel: t('orders.confirmCancel'),
+      }}
+      onConfirm={cancellation.start}
+    />
   );
 }
 

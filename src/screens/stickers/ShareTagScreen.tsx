@@ -8,7 +8,7 @@ import {
 } from '@dastak/domain/stickers/tagArtwork';
 import { formatTagCode } from '@dastak/domain/tags/tagCode';
 import pTimeout from 'p-timeout';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type Svg from 'react-native-svg';
@@ -16,15 +16,14 @@ import { ActionButton } from '@/components/ActionButton';
 import { CATEGORY_ICONS, type IconName } from '@/components/AppIcon';
 import { Card, Section } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
-import { EmptyState, PendingListState } from '@/components/ScreenStates';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { ScrollContent } from '@/components/ScrollContent';
 import { useAction } from '@/hooks/useAction';
 import { useDependencies, useIsOffline, useLanguage } from '@/hooks/useAppContext';
-import { useLiveList } from '@/hooks/useLiveList';
+import { useTag } from '@/hooks/useTag';
 import type { ScreenProps } from '@/navigation/routes';
-import type { OwnerScope } from '@/services/dependencies';
+import { MissingTagState } from '@/screens/tags/MissingTagState';
 import { callFunction } from '@/services/firebase/callFunction';
-import { getTagSource } from '@/services/firebase/tagRepository';
 import { RADIUS } from '@/theme/theme';
 import { TagImage } from './TagImage';
 
@@ -117,16 +116,14 @@ function ShareTagContent({ tagId, tagCode }: { tagId: string; tagCode: string })
 export function ShareTagScreen({ route }: ScreenProps<'ShareTag'>): ReactElement {
   const { t } = useTranslation();
   const { tagId } = route.params;
-  const tagList = useLiveList(
-    useCallback((scope: OwnerScope) => getTagSource(scope, tagId), [tagId]),
-  );
+  const tagList = useTag(tagId);
   const [tag] = tagList.items;
   return (
     <ScreenFrame title={t('tags.share')} offlineHint={t('stickers.printOfflineHint')}>
-      {tag && <ShareTagContent tagId={tagId} tagCode={tag.code} />}
-      {tagList.status !== 'ready' && <PendingListState list={tagList} />}
-      {tagList.status === 'ready' && !tag && (
-        <EmptyState icon="qrcode-remove" title={t('tags.deleted')} body={t('errors.notFound')} />
+      {tag ? (
+        <ShareTagContent tagId={tagId} tagCode={tag.code} />
+      ) : (
+        <MissingTagState list={tagList} />
       )}
     </ScreenFrame>
   );

@@ -3,12 +3,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/components/ActionButton';
+import { Keyboard } from 'react-native';
+import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { InlineNotice } from '@/components/InlineNotice';
 import { TAG_CODE_STYLE } from '@/components/QrCodeCard';
-import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
-import { useIsOffline } from '@/hooks/useAppContext';
 import { useStickerCheck } from './useStickerCheck';
 
 /** `children` go below the field. */
@@ -17,7 +16,6 @@ export function StickerCodeForm({
   children,
 }: PropsWithChildren<{ autoFocus: boolean }>): ReactElement {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const [errorText, setErrorText] = useState<string | null>(null);
   const check = useStickerCheck(setErrorText);
   const { control, handleSubmit } = useForm({
@@ -27,40 +25,35 @@ export function StickerCodeForm({
 
   function submitCode(): void {
     setErrorText(null);
-    void handleSubmit(({ tagCode }) => check.run(tagCode))();
+    void handleSubmit(({ tagCode }) => {
+      // The keyboard would cover a refusal, which appears below the field.
+      Keyboard.dismiss();
+      return check.run(tagCode);
+    })();
   }
 
   return (
-    <ScreenFrame
+    <FormScreen
       title={t('tags.linkSticker')}
       offlineHint={t('stickers.offlineHint')}
-      footer={
-        <ActionButton
-          label={t('stickers.continue')}
-          isBusy={check.isBusy}
-          isDisabled={isOffline}
-          onPress={submitCode}
-        />
-      }
+      submitButton={{ label: t('stickers.continue'), isBusy: check.isBusy, onPress: submitCode }}
     >
-      <ScrollContent isForm>
-        <FormTextField
-          control={control}
-          name="tagCode"
-          label={t('stickers.codeLabel')}
-          hint={t('stickers.codeHint')}
-          autoFocus={autoFocus}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="go"
-          onChange={() => setErrorText(null)}
-          onSubmitEditing={submitCode}
-          style={TAG_CODE_STYLE}
-        />
-        {errorText !== null && <InlineNotice tone="error" text={errorText} />}
-        {children}
-      </ScrollContent>
-    </ScreenFrame>
+      <FormTextField
+        control={control}
+        name="tagCode"
+        label={t('stickers.codeLabel')}
+        hint={t('stickers.codeHint')}
+        autoFocus={autoFocus}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="go"
+        onChange={() => setErrorText(null)}
+        onSubmitEditing={submitCode}
+        style={TAG_CODE_STYLE}
+      />
+      {errorText !== null && <InlineNotice tone="error" text={errorText} />}
+      {children}
+    </FormScreen>
   );
 }

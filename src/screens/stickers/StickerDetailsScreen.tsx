@@ -5,30 +5,23 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 import { InlineNotice } from '@/components/InlineNotice';
-import { useDependencies, useShowNotice } from '@/hooks/useAppContext';
-import { useHaptics } from '@/hooks/useHaptics';
+import { useDependencies } from '@/hooks/useAppContext';
 import type { ScreenProps } from '@/navigation/routes';
+import { useOpenNewTag } from '@/screens/tags/useOpenNewTag';
 import { callFunction } from '@/services/firebase/callFunction';
 import { TagForm } from '../tags/TagForm';
 
-export function StickerDetailsScreen({
-  navigation,
-  route,
-}: ScreenProps<'StickerDetails'>): ReactElement {
+export function StickerDetailsScreen({ route }: ScreenProps<'StickerDetails'>): ReactElement {
   const { t } = useTranslation();
   const { tagCode } = route.params;
   const dependencies = useDependencies();
-  const showNotice = useShowNotice();
-  const playHaptic = useHaptics();
+  const openNewTag = useOpenNewTag();
   const [idempotencyKey] = useState(() => generateUuid());
 
   async function claimSticker(details: TagDetailsInput): Promise<void> {
     const input = { ...details, tagCode, idempotencyKey };
     const { tagId } = await callFunction(dependencies, claimStickerContract, input);
-    playHaptic('success');
-    showNotice({ tone: 'success', text: t('stickers.linked') });
-    navigation.popToTop();
-    navigation.navigate('TagDetail', { tagId });
+    openNewTag(tagId, t('stickers.linked'));
   }
 
   return (

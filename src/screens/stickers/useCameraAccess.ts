@@ -1,5 +1,4 @@
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useDependencies } from '@/hooks/useAppContext';
 import type { CameraAccess } from '@/services/device/sticker/StickerDevice';
 
@@ -12,7 +11,7 @@ interface CameraAccessState {
 
 /** Requests the camera on mount, and detects access that was granted in the system settings. */
 export function useCameraAccess(): CameraAccessState {
-  const { scanner } = useDependencies().device;
+  const { scanner, foreground } = useDependencies().device;
   const [access, setAccess] = useState<CameraAccess | null>(null);
   const markUnavailable = useCallback(() => setAccess('unavailable'), []);
   const requestAccess = useCallback(() => {
@@ -20,15 +19,16 @@ export function useCameraAccess(): CameraAccessState {
   }, [scanner, markUnavailable]);
 
   useEffect(requestAccess, [requestAccess]);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') return;
-      scanner.hasCameraAccess().then((isGranted) => {
-        if (isGranted) setAccess('granted');
-      }, markUnavailable);
-    });
-    return () => subscription.remove();
-  }, [scanner, markUnavailable]);
+  useEffect(
+    () =>
+      foreground.subscribe(() => {
+        if (!foreground.isInForeground()) return;
+        scanner.hasCameraAccess().then((isGranted) => {
+          if (isGranted) setAccess('granted');
+        }, markUnavailable);
+      }),
+    [scanner, foreground, markUnavailable],
+  );
 
   return { access, requestAccess, markUnavailable };
 }

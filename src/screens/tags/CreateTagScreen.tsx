@@ -3,17 +3,15 @@ import type { TagDetailsInput } from '@dastak/domain/tags/tag';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
-import { useDependencies, useShowNotice } from '@/hooks/useAppContext';
-import { useHaptics } from '@/hooks/useHaptics';
-import type { ScreenProps } from '@/navigation/routes';
+import { useDependencies } from '@/hooks/useAppContext';
 import { callFunction } from '@/services/firebase/callFunction';
 import { TagForm } from './TagForm';
+import { useOpenNewTag } from './useOpenNewTag';
 
-export function CreateTagScreen({ navigation }: ScreenProps<'CreateTag'>): ReactElement {
+export function CreateTagScreen(): ReactElement {
   const { t } = useTranslation();
   const dependencies = useDependencies();
-  const showNotice = useShowNotice();
-  const playHaptic = useHaptics();
+  const openNewTag = useOpenNewTag();
   const [idempotencyKey] = useState(() => generateUuid());
 
   async function createTag(details: TagDetailsInput): Promise<void> {
@@ -21,10 +19,7 @@ export function CreateTagScreen({ navigation }: ScreenProps<'CreateTag'>): React
       ...details,
       idempotencyKey,
     });
-    playHaptic('success');
-    showNotice({ tone: 'success', text: t('tags.created') });
-    navigation.popToTop();
-    navigation.navigate('TagDetail', { tagId });
+    openNewTag(tagId, t('tags.created'));
   }
 
   return (

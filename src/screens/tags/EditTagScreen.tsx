@@ -1,20 +1,20 @@
 import { buildTagDetails, type TagDetailsInput } from '@dastak/domain/tags/tag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOwnerScope, useShowNotice } from '@/hooks/useAppContext';
+import { useOwnerScope } from '@/hooks/useAppContext';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import type { ScreenProps } from '@/navigation/routes';
 import { updateTag } from '@/services/firebase/tagRepository';
 import { TagForm } from './TagForm';
 
-export function EditTagScreen({ navigation, route }: ScreenProps<'EditTag'>): ReactElement {
+export function EditTagScreen({ route }: ScreenProps<'EditTag'>): ReactElement {
   const { t } = useTranslation();
   const scope = useOwnerScope();
-  const showNotice = useShowNotice();
+  const closeScreen = useCloseScreen();
 
   async function saveTag(details: TagDetailsInput): Promise<void> {
     await updateTag(scope, route.params.tagId, buildTagDetails(details));
-    showNotice({ tone: 'success', text: t('common.saved') });
-    navigation.goBack();
+    closeScreen(t('common.saved'));
   }
 
   return (

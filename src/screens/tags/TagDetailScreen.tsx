@@ -2,61 +2,52 @@ import { deleteTagContract } from '@dastak/domain/tags/contracts';
 import { CATEGORY_NAMES, type Tag, type TagChanges } from '@dastak/domain/tags/tag';
 import { formatVehicleNumber } from '@dastak/domain/tags/vehicleNumber';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
-import { ConfirmDialog } from '@/components/AppDialog';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { ConfirmButton } from '@/components/ConfirmButton';
 import { InlineNotice } from '@/components/InlineNotice';
 import { SwitchRow } from '@/components/ListRow';
 import { QrCodeCard } from '@/components/QrCodeCard';
-import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
-import { EmptyState, PendingListState } from '@/components/ScreenStates';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { ScrollContent } from '@/components/ScrollContent';
 import { useAction } from '@/hooks/useAction';
-import { useIsOffline, useLanguage, useOwnerScope, useShowNotice } from '@/hooks/useAppContext';
-import { useLiveList } from '@/hooks/useLiveList';
+import { useIsOffline, useLanguage, useOwnerScope } from '@/hooks/useAppContext';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useTag } from '@/hooks/useTag';
 import type { ScreenProps } from '@/navigation/routes';
-import type { OwnerScope, WithId } from '@/services/dependencies';
+import type { WithId } from '@/services/dependencies';
 import { callFunction } from '@/services/firebase/callFunction';
-import { getTagSource, updateTag } from '@/services/firebase/tagRepository';
+import { updateTag } from '@/services/firebase/tagRepository';
 import { SPACING } from '@/theme/theme';
+import { MissingTagState } from './MissingTagState';
 import { RecentScans } from './RecentScans';
 import { TagStatusChip } from './TagStatusChip';
 
 function DeleteTagButton({ tag }: { tag: WithId<Tag> }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const scope = useOwnerScope();
-  const showNotice = useShowNotice();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const closeScreen = useCloseScreen();
   const deletion = useAction(async () => {
-    setIsConfirming(false);
     await callFunction(scope, deleteTagContract, { tagId: tag.id });
-    showNotice({ tone: 'success', text: t('tags.deleted') });
-    navigation.navigate('Tabs', undefined, { pop: true });
+    closeScreen(t('tags.deleted'));
   });
   return (
-    <>
-      <ActionButton
-        variant="destructive"
-        icon="trash-can-outline"
-        label={t('common.delete')}
-        isBusy={deletion.isBusy}
-        isDisabled={useIsOffline()}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmDialog
-          title={t('tags.deleteTitle', { label: tag.label })}
-          body={t(`tags.deleteBody.${tag.kind}`)}
-          confirmLabel={t('tags.confirmDelete')}
-          onConfirm={deletion.start}
-          onDismiss={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      icon="trash-can-outline"
+      label={t('common.delete')}
+      isBusy={deletion.isBusy}
+      isDisabled={useIsOffline()}
+      dialog={{
+        title: t('tags.deleteTitle', { label: tag.label }),
+        body: t(`tags.deleteBody.${tag.kind}`),
+        confirmLabel: t('tags.confirmDelete'),
+      }}
+      onConfirm={deletion.start}
+    />
   );
 }
 
@@ -66,7 +57,9 @@ function TagDetailContent({ tag }: { tag: WithId<Tag> }): ReactElement {
   const scope = useOwnerScope();
   const language = useLanguage();
   const isOffline = useIsOffline();
-  const update = useAction((changes: TagChanges) => updateTag(scope, tag.id, changes));
+  const update = useAction((changes: TagChanges) => updateTag(scope, tag.id, changes), {
+    allowsConcurrentRuns: true,
+  });
   const isSuspended = tag.status === 'suspended';
   const categoryName = CATEGORY_NAMES[tag.category][language];
 
@@ -122,19 +115,13 @@ export function TagDetailScreen({ navigation, route }: ScreenProps<'TagDetail'>)
   const { t } = useTranslation();
   const { tagId } = route.params;
   const isOffline = useIsOffline();
-  const tagList = useLiveList(
-    useCallback((scope: OwnerScope) => getTagSource(scope, tagId), [tagId]),
-  );
+  const tagList = useTag(tagId);
   const [tag] = tagList.items;
 
   if (!tag) {
     return (
       <ScreenFrame title={t('tags.detailTitle')}>
-        {tagList.status === 'ready' ? (
-          <EmptyState icon="qrcode-remove" title={t('tags.deleted')} body={t('errors.notFound')} />
-        ) : (
-          <PendingListState list={tagList} />
-        )}
+        <MissingTagState list={tagList} />
       </ScreenFrame>
     );
   }

@@ -12,15 +12,13 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useForm, useWatch, type Resolver } from 'react-hook-form';
 import type { z } from 'zod';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/components/ActionButton';
-import { UnsavedChangesGuard } from '@/components/AppDialog';
 import { CATEGORY_ICONS } from '@/components/AppIcon';
 import { FormChoiceField } from '@/components/FormChoiceField';
+import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { InlineNotice } from '@/components/InlineNotice';
-import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
 import { useAction } from '@/hooks/useAction';
-import { useIsOffline, useLanguage } from '@/hooks/useAppContext';
+import { useLanguage } from '@/hooks/useAppContext';
 
 const NEW_TAG_DETAILS: TagDetails = { label: '', category: 'car', vehicleNumber: null };
 
@@ -55,7 +53,6 @@ export function TagForm({
 }: TagFormProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isOffline = useIsOffline();
   const { control, handleSubmit, formState } = useForm({
     resolver: resolveTagForm,
     defaultValues: {
@@ -72,49 +69,40 @@ export function TagForm({
   }));
 
   return (
-    <ScreenFrame
+    <FormScreen
       title={title}
       offlineHint={t('tags.offlineHint')}
-      footer={
-        <ActionButton
-          label={submitLabel}
-          isBusy={submission.isBusy}
-          isDisabled={isOffline}
-          onPress={submission.start}
-        />
-      }
+      submitButton={{ label: submitLabel, isBusy: submission.isBusy, onPress: submission.start }}
+      hasChanges={formState.isDirty}
     >
-      <ScrollContent isForm>
-        {children}
+      {children}
+      <FormTextField
+        control={control}
+        name="label"
+        label={t('tags.label')}
+        hint={t('tags.labelHint')}
+        autoCapitalize="words"
+      />
+      {containsPhoneNumber(label) && (
+        <InlineNotice tone="warning" text={t('tags.labelPhoneWarning')} />
+      )}
+      <FormChoiceField
+        control={control}
+        name="category"
+        label={t('tags.category')}
+        options={categoryOptions}
+        columnCount={3}
+      />
+      {category === 'car' && (
         <FormTextField
           control={control}
-          name="label"
-          label={t('tags.label')}
-          hint={t('tags.labelHint')}
-          autoCapitalize="words"
+          name="vehicleNumber"
+          label={t('tags.vehicleNumber')}
+          hint={t('tags.vehicleNumberHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
         />
-        {containsPhoneNumber(label) && (
-          <InlineNotice tone="warning" text={t('tags.labelPhoneWarning')} />
-        )}
-        <FormChoiceField
-          control={control}
-          name="category"
-          label={t('tags.category')}
-          options={categoryOptions}
-          columnCount={3}
-        />
-        {category === 'car' && (
-          <FormTextField
-            control={control}
-            name="vehicleNumber"
-            label={t('tags.vehicleNumber')}
-            hint={t('tags.vehicleNumberHint')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
-        )}
-      </ScrollContent>
-      <UnsavedChangesGuard hasChanges={formState.isDirty && !submission.isBusy} />
-    </ScreenFrame>
+      )}
+    </FormScreen>
   );
 }

@@ -4,8 +4,9 @@ import { v4 as generateUuid } from 'uuid';
 import { ActionButton } from '@/components/ActionButton';
 import { UnsavedChangesGuard } from '@/components/AppDialog';
 import { InlineNotice } from '@/components/InlineNotice';
-import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
+import { ScreenFrame } from '@/components/ScreenFrame';
 import { EmptyState } from '@/components/ScreenStates';
+import { ScrollContent } from '@/components/ScrollContent';
 import { useIsOffline, useShowNotice } from '@/hooks/useAppContext';
 import { useHaptics } from '@/hooks/useHaptics';
 import type { ScreenProps } from '@/navigation/routes';
@@ -108,6 +109,7 @@ export function AddDocumentScreen({ navigation }: ScreenProps<'AddDocument'>): R
   const hasChanges = draft !== null || formState.isDirty;
   return (
     <ScreenFrame
+      isForm
       title={t(draft ? 'vault.newTitle' : 'vault.addDocument')}
       offlineHint={t('vault.offlineHint')}
       footer={

@@ -1,19 +1,21 @@
 import { deleteVaultDocumentContract } from '@dastak/domain/vault/contracts';
 import type { VaultDocument } from '@dastak/domain/vault/vaultDocument';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
-import { ConfirmDialog } from '@/components/AppDialog';
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { Card, Panel } from '@/components/Card';
+import { ConfirmButton } from '@/components/ConfirmButton';
 import { ListRow } from '@/components/ListRow';
-import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
+import { ScreenFrame } from '@/components/ScreenFrame';
 import { EmptyState, PendingListState } from '@/components/ScreenStates';
+import { ScrollContent } from '@/components/ScrollContent';
 import { useAction } from '@/hooks/useAction';
-import { useIsOffline, useOwner, useOwnerScope, useShowNotice } from '@/hooks/useAppContext';
+import { useIsOffline, useOwner, useOwnerScope } from '@/hooks/useAppContext';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import type { ScreenProps } from '@/navigation/routes';
 import type { WithId } from '@/services/dependencies';
@@ -85,15 +87,12 @@ export function DocumentDetailScreen({
   const { docId } = route.params;
   const scope = useOwnerScope();
   const isOffline = useIsOffline();
-  const showNotice = useShowNotice();
+  const closeScreen = useCloseScreen();
   const list = useVaultDocument(docId);
   const [document] = list.items;
-  const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useAction(async () => {
-    setIsConfirming(false);
     await callFunction(scope, deleteVaultDocumentContract, { docId });
-    showNotice({ tone: 'success', text: t('vault.deleted') });
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen(t('vault.deleted'));
   });
 
   if (!document) {
@@ -129,25 +128,20 @@ export function DocumentDetailScreen({
       <ScrollContent>
         <DetailCard document={document} />
         <AccessPanel document={document} />
-        <ActionButton
-          variant="destructive"
+        <ConfirmButton
           icon="trash-can-outline"
           label={t('common.delete')}
           isBusy={deletion.isBusy}
           isDisabled={isOffline}
-          onPress={() => setIsConfirming(true)}
+          dialog={{
+            title: t('vault.deleteTitle', { title }),
+            body: t('vault.deleteBody'),
+            confirmLabel: t('vault.confirmDelete'),
+          }}
+          onConfirm={deletion.start}
           style={styles.deleteButton}
         />
       </ScrollContent>
-      {isConfirming && (
-        <ConfirmDialog
-          title={t('vault.deleteTitle', { title })}
-          body={t('vault.deleteBody')}
-          confirmLabel={t('vault.confirmDelete')}
-          onConfirm={deletion.start}
-          onDismiss={() => setIsConfirming(false)}
-        />
-      )}
     </ScreenFrame>
   );
 }

@@ -1,48 +1,33 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/components/ActionButton';
-import { UnsavedChangesGuard } from '@/components/AppDialog';
-import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
+import { FormScreen } from '@/components/FormScreen';
 import { useAction } from '@/hooks/useAction';
-import { useIsOffline, useOwnerScope, useShowNotice } from '@/hooks/useAppContext';
+import { useOwnerScope } from '@/hooks/useAppContext';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import type { ScreenProps } from '@/navigation/routes';
 import { updateVaultDocument } from '@/services/firebase/vaultRepository';
 import { DocumentFields, useDocumentForm } from './DocumentFields';
 
-export function EditDocumentScreen({
-  navigation,
-  route,
-}: ScreenProps<'EditDocument'>): ReactElement {
+export function EditDocumentScreen({ route }: ScreenProps<'EditDocument'>): ReactElement {
   const { t } = useTranslation();
   const scope = useOwnerScope();
-  const isOffline = useIsOffline();
-  const showNotice = useShowNotice();
+  const closeScreen = useCloseScreen();
   const { control, handleSubmit, formState } = useDocumentForm(route.params.details);
   const saving = useAction(
     handleSubmit(async (details) => {
       await updateVaultDocument(scope, route.params.docId, details);
-      showNotice({ tone: 'success', text: t('common.saved') });
-      navigation.goBack();
+      closeScreen(t('common.saved'));
     }),
   );
 
   return (
-    <ScreenFrame
+    <FormScreen
       title={t('vault.editTitle')}
       offlineHint={t('vault.offlineHint')}
-      footer={
-        <ActionButton
-          label={t('common.save')}
-          isBusy={saving.isBusy}
-          isDisabled={isOffline}
-          onPress={saving.start}
-        />
-      }
+      submitButton={{ label: t('common.save'), isBusy: saving.isBusy, onPress: saving.start }}
+      hasChanges={formState.isDirty}
     >
-      <ScrollContent isForm>
-        <DocumentFields control={control} />
-      </ScrollContent>
-      <UnsavedChangesGuard hasChanges={formState.isDirty && !saving.isBusy} />
-    </ScreenFrame>
+      <DocumentFields control={control} />
+    </FormScreen>
   );
 }

@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { FormTextField } from '@/components/FormTextField';
-import { ScrollContent } from '@/components/ScreenFrame';
+import { ScrollContent } from '@/components/ScrollContent';
 import { SPACING } from '@/theme/theme';
 
 /** Not trimmed: a space can be part of a password. */

@@ -1,39 +1,16 @@
 import { hasErrorCode } from '@dastak/domain/errors';
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
-import { AppText } from '@/components/AppText';
 import { InlineNotice } from '@/components/InlineNotice';
-import { OneTimeCodeField } from '@/components/OneTimeCodeField';
-import { ScreenFrame, ScrollContent } from '@/components/ScreenFrame';
+import { OneTimeCodeScreen } from '@/components/OneTimeCodeScreen';
+import { ScreenFrame } from '@/components/ScreenFrame';
 import { EmptyState } from '@/components/ScreenStates';
 import { useAction } from '@/hooks/useAction';
 import { useIsOffline, useOwner } from '@/hooks/useAppContext';
 import { useCodeEntry } from '@/hooks/useCodeEntry';
 import type { ScreenProps } from '@/navigation/routes';
 import { useVaultAccess } from './useVaultAccess';
-
-interface CodeFrameProps extends PropsWithChildren {
-  label: string;
-  isBusy: boolean;
-  onPress: () => void;
-}
-
-/** The screen around `children`. The other props describe its main button. */
-function CodeFrame({ children, ...buttonProps }: CodeFrameProps): ReactElement {
-  const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  return (
-    <ScreenFrame
-      title={t('vault.codeTitle')}
-      offlineHint={t('vault.offlineHint')}
-      footer={<ActionButton {...buttonProps} isDisabled={isOffline} />}
-    >
-      {children}
-    </ScreenFrame>
-  );
-}
 
 interface CodeFormProps {
   title: string;
@@ -46,35 +23,48 @@ function CodeForm({ title, ...codeActions }: CodeFormProps): ReactElement {
   const owner = useOwner();
   const entry = useCodeEntry(codeActions);
   return (
-    <CodeFrame label={t('vault.showDocument')} isBusy={entry.isVerifying} onPress={entry.submit}>
-      <ScrollContent isForm>
-        <View>
-          <AppText color="onSurfaceVariant">{t('vault.codeSentTo')}</AppText>
-          <AppText variant="headlineSmall">{owner?.maskedPhone}</AppText>
-        </View>
-        <OneTimeCodeField entry={entry} />
-        <InlineNotice
-          tone="neutral"
-          icon="timer-lock-outline"
-          text={t('vault.codeScope', { title })}
-        />
-      </ScrollContent>
-    </CodeFrame>
+    <OneTimeCodeScreen
+      title={t('vault.codeTitle')}
+      offlineHint={t('vault.offlineHint')}
+      entry={entry}
+      sentToText={t('vault.codeSentTo')}
+      phone={owner?.maskedPhone}
+      submitButton={{ label: t('vault.showDocument') }}
+    >
+      <InlineNotice
+        tone="neutral"
+        icon="timer-lock-outline"
+        text={t('vault.codeScope', { title })}
+      />
+    </OneTimeCodeScreen>
   );
 }
 
 function LockedCodeState({ resendCode }: Pick<CodeFormProps, 'resendCode'>): ReactElement {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const resending = useAction(resendCode);
   return (
-    <CodeFrame label={t('common.resendCode')} isBusy={resending.isBusy} onPress={resending.start}>
+    <ScreenFrame
+      isForm
+      title={t('vault.codeTitle')}
+      offlineHint={t('vault.offlineHint')}
+      footer={
+        <ActionButton
+          label={t('common.resendCode')}
+          isBusy={resending.isBusy}
+          isDisabled={isOffline}
+          onPress={resending.start}
+        />
+      }
+    >
       <EmptyState
         tone="error"
         icon="lock-alert-outline"
         title={t('vault.codeLockedTitle')}
         body={t('vault.codeLockedBody')}
       />
-    </CodeFrame>
+    </ScreenFrame>
   );
 }
 

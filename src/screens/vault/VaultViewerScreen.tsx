@@ -1,15 +1,16 @@
 import { SECOND_MS } from '@dastak/domain/durations';
 import { hasErrorCode } from '@dastak/domain/errors';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { EmptyState, FailureState } from '@/components/ScreenStates';
-import { useDependencies, useShowNotice } from '@/hooks/useAppContext';
+import { useShowNotice } from '@/hooks/useAppContext';
 import { useErrorText } from '@/hooks/useErrorText';
+import { useIsInForeground } from '@/hooks/useIsInForeground';
 import type { ScreenProps } from '@/navigation/routes';
 import { SPACING, TONE_ROLES, useAppTheme } from '@/theme/theme';
 import { ImageViewer } from './ImageViewer';
@@ -96,8 +97,7 @@ export function VaultViewerScreen({ navigation, route }: ScreenProps<'VaultViewe
   const showNotice = useShowNotice();
   const isFocused = useIsFocused();
   // Read here, so that a return from the background checks the deadline before anything shows.
-  const { foreground } = useDependencies().device.vault;
-  const isInForeground = useSyncExternalStore(foreground.subscribe, foreground.isInForeground);
+  const isInForeground = useIsInForeground();
   const { unlock, lockDocument } = useVaultAccess(docId);
   const list = useVaultDocument(docId);
   const { state, retry } = useDocumentDownload(unlock?.signedUrl);

@@ -19,6 +19,13 @@ export interface NetworkMonitor {
   subscribe: (listener: (isConnected: boolean) => void) => () => void;
 }
 
+export interface ForegroundMonitor {
+  /** False in the background, and on iOS also in the app switcher. */
+  isInForeground: () => boolean;
+  /** Returns the unsubscribe function. */
+  subscribe: (listener: () => void) => () => void;
+}
+
 export interface SharedFile {
   fileName: string;
   mimeType: string;
@@ -30,6 +37,7 @@ interface CoreDevice {
   authPersistence: Persistence;
   storage: KeyValueStorage;
   network: NetworkMonitor;
+  foreground: ForegroundMonitor;
   getPreferredLanguage: () => Language;
   playHaptic: (kind: HapticKind) => void;
   copyText: (text: string) => void;

@@ -3,7 +3,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
 import { getReactNativePersistence } from 'firebase/auth';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { findBestLanguageTag } from 'react-native-localize';
 import { createNativeCrashDevice } from './crash/createNativeCrashDevice';
@@ -29,6 +29,13 @@ export function createNativeDependencies(): Device {
     network: {
       subscribe: (listener) =>
         NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    },
+    foreground: {
+      isInForeground: () => AppState.currentState === 'active',
+      subscribe(listener) {
+        const subscription = AppState.addEventListener('change', listener);
+        return () => subscription.remove();
+      },
     },
     getPreferredLanguage: () => findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en',
     playHaptic: (kind) => trigger(HAPTIC_TYPES[kind]),

@@ -1,4 +1,5 @@
 import type { ListSource } from './documents';
+import { subscribeWithRetry } from './subscribeWithRetry';
 
 /** Equals the page size of the lists, so that Firestore serves both from one query. */
 const WINDOW_SIZE = 30;
@@ -41,7 +42,8 @@ export function subscribeToNewItems<Item extends { id: string }>(
     minTime ??= items.length < WINDOW_SIZE ? 0 : Math.min(...items.map(getTime));
   }
 
-  return source.subscribe(
+  return subscribeWithRetry(
+    source,
     WINDOW_SIZE,
     ({ items, isFromCache }) => {
       if (!isFromCache) handleItems(items);

@@ -1,12 +1,21 @@
 import type { Language } from '@dastak/domain/language';
 import { inMemoryPersistence } from 'firebase/auth';
-import type { Device, KeyValueStorage, NetworkMonitor, SharedFile } from '@/services/device/Device';
+import { createStore } from 'zustand';
+import type {
+  Device,
+  ForegroundMonitor,
+  KeyValueStorage,
+  NetworkMonitor,
+  SharedFile,
+} from '@/services/device/Device';
 import { createFakeCrashDevice } from './createFakeCrashDevice';
 import { createFakeNotificationDevice } from './createFakeNotificationDevice';
 import { createFakeStickerDevice } from './createFakeStickerDevice';
 import { createFakeVaultDevice } from './createFakeVaultDevice';
 
 type FakeNetwork = NetworkMonitor & { setConnected: (isConnected: boolean) => void };
+
+type FakeForeground = ForegroundMonitor & { setInForeground: (isInForeground: boolean) => void };
 
 /** A `Device` that also exposes what the app did with it. */
 export type FakeDevice = Device &
@@ -15,6 +24,7 @@ export type FakeDevice = Device &
   ReturnType<typeof createFakeStickerDevice> &
   ReturnType<typeof createFakeVaultDevice> & {
     network: FakeNetwork;
+    foreground: FakeForeground;
     storedItems: Map<string, string>;
     openedUrls: string[];
     copiedTexts: string[];
@@ -46,6 +56,15 @@ function createFakeNetwork(): FakeNetwork {
   };
 }
 
+function createFakeForeground(): FakeForeground {
+  const store = createStore(() => ({ isInForeground: true }));
+  return {
+    isInForeground: () => store.getState().isInForeground,
+    subscribe: store.subscribe,
+    setInForeground: (isInForeground) => store.setState({ isInForeground }),
+  };
+}
+
 export function createFakeDevice(language: Language = 'en'): FakeDevice {
   const storedItems = new Map<string, string>();
   const openedUrls: string[] = [];
@@ -59,6 +78,7 @@ export function createFakeDevice(language: Language = 'en'): FakeDevice {
     authPersistence: inMemoryPersistence,
     storage: createFakeStorage(storedItems),
     network: createFakeNetwork(),
+    foreground: createFakeForeground(),
     getPreferredLanguage: () => language,
     playHaptic: () => undefined,
     copyText: (text) => void copiedTexts.push(text),

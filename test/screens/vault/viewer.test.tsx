@@ -14,7 +14,12 @@ async function renderViewer(bytes: Buffer) {
   const app = await renderDocumentDetail(bytes);
   await press('Open');
   await enterLatestCode(app.owner);
-  return { ...app, ...app.device.vault, files: app.device.vault.fileSystem.files };
+  return {
+    ...app,
+    ...app.device.vault,
+    foreground: app.device.foreground,
+    files: app.device.vault.fileSystem.files,
+  };
 }
 
 async function renderOpenPdf() {

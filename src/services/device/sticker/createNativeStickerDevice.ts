@@ -1,10 +1,7 @@
-import { Platform } from 'react-native';
-import { check, PERMISSIONS, request } from 'react-native-permissions';
+import { check, request } from 'react-native-permissions';
+import { CAMERA_PERMISSION } from '../cameraPermission';
 import { QrCamera } from './QrCamera';
 import type { StickerDevice } from './StickerDevice';
-
-const CAMERA_PERMISSION =
-  Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
 
 export function createNativeStickerDevice(): StickerDevice {
   return {

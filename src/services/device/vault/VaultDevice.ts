@@ -35,13 +35,6 @@ export interface FilePicker {
   copyToCache: (uri: string) => Promise<string>;
 }
 
-export interface ForegroundMonitor {
-  /** False in the background, and on iOS also in the app switcher. */
-  isInForeground: () => boolean;
-  /** Returns the unsubscribe function. */
-  subscribe: (listener: () => void) => () => void;
-}
-
 export interface PdfViewProps {
   path: string;
   password: string;
@@ -65,7 +58,6 @@ export interface VaultDevice {
   vault: {
     fileSystem: FileSystem;
     filePicker: FilePicker;
-    foreground: ForegroundMonitor;
     PdfView: ComponentType<PdfViewProps>;
     DatePicker: ComponentType<DatePickerProps>;
   };

@@ -7,7 +7,6 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
-import { AppState } from 'react-native';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeFilePicker } from './nativeFilePicker';
 import { NativePdfView } from './NativePdfView';
@@ -27,13 +26,6 @@ export function createNativeVaultDevice(): VaultDevice {
         remove: unlink,
       },
       filePicker: nativeFilePicker,
-      foreground: {
-        isInForeground: () => AppState.currentState === 'active',
-        subscribe(listener) {
-          const subscription = AppState.addEventListener('change', listener);
-          return () => subscription.remove();
-        },
-      },
       PdfView: NativePdfView,
       DatePicker: NativeDatePicker,
     },

@@ -7,17 +7,14 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
-import { Platform } from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
-import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+import { request, RESULTS } from 'react-native-permissions';
+import { CAMERA_PERMISSION } from '../cameraPermission';
 import type { FilePicker } from './VaultDevice';
-
-const CAMERA_PERMISSION =
-  Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
 
 /** The picker does not request the permission, and on Android fails without it. */
 async function takePhoto(): Promise<ImagePickerResponse> {

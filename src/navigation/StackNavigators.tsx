@@ -1,11 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { OwnerProvider } from '@/app/OwnerProvider';
-import { BrandMark } from '@/components/BrandMark';
-import { useSession } from '@/hooks/useAppContext';
 import { accountScreens } from '@/screens/account/routes';
 import { authScreens } from '@/screens/auth/routes';
 import { callScreens } from '@/screens/calls/routes';
@@ -53,24 +49,10 @@ function ScreenStack({ screens }: { screens: Record<string, unknown> }): ReactEl
   );
 }
 
-export function RootNavigator(): ReactElement {
-  const { colors } = useAppTheme();
-  const ownerId = useSession((state) => state.ownerId);
-  if (ownerId === undefined) {
-    return (
-      <View style={[styles.launch, { backgroundColor: colors.header }]}>
-        <BrandMark size={96} />
-      </View>
-    );
-  }
-  if (ownerId === null) return <ScreenStack screens={authScreens} />;
-  return (
-    <OwnerProvider key={ownerId} ownerId={ownerId}>
-      <ScreenStack screens={ownerScreens} />
-    </OwnerProvider>
-  );
+export function SignedOutNavigator(): ReactElement {
+  return <ScreenStack screens={authScreens} />;
 }
 
-const styles = StyleSheet.create({
-  launch: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-});
+export function SignedInNavigator(): ReactElement {
+  return <ScreenStack screens={ownerScreens} />;
+}
