@@ -1,5 +1,4 @@
-import type { AccountErrorCode } from '@dastak/domain/account/errorCodes';
-import { defineTexts, type ErrorTexts } from './defineTexts';
+import { defineTexts } from './defineTexts';
 
 export const accountTexts = defineTexts({
   en: {
@@ -82,5 +81,3 @@ export const accountTexts = defineTexts({
     crashBody: 'आपके टैग अब भी चल रहे हैं और आपका डेटा सुरक्षित है।',
   },
 });
-
-export const accountErrorTexts: ErrorTexts<AccountErrorCode> = { en: {}, hi: {} };

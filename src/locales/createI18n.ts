@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@dastak/domain/errors';
 import type { Language } from '@dastak/domain/language';
 import { createInstance, type i18n } from 'i18next';
-import { accountErrorTexts, accountTexts } from './account';
+import { accountTexts } from './account';
 import { alertTexts } from './alerts';
 import { authTexts } from './auth';
 import { callErrorTexts, callTexts } from './calls';
@@ -48,7 +48,6 @@ export function collectTexts(language: Language): Texts {
       ...callErrorTexts[language],
       ...vaultErrorTexts[language],
       ...shopErrorTexts[language],
-      ...accountErrorTexts[language],
     },
   };
 }
