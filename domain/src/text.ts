@@ -19,9 +19,13 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
-/** Like `normalizeText`, with each run of white space replaced by one space. */
+/**
+ * Like `normalizeText`, with each run of white space replaced by one space. A line that would
+ * display as blank, such as a pasted direction mark, becomes empty.
+ */
 export function normalizeLine(text: string): string {
-  return normalizeText(text).replace(/\s+/g, ' ');
+  const line = normalizeText(text).replace(/\s+/g, ' ');
+  return /^[\s\p{Cf}]*$/u.test(line) ? '' : line;
 }
 
 /** Converts Devanagari and full-width digits to ASCII and removes formatting characters. */

@@ -31,6 +31,7 @@ test('a label of 40 emoji is accepted', () => {
 test.each([
   ['🚗'.repeat(41), 'textTooLong'],
   [' \u200b\n', 'required'],
+  ['\u200e \u200d', 'required'],
 ])('label %j is refused as %s', (label, errorCode) => {
   expect(labelSchema.safeParse(label).error?.issues[0]?.message).toBe(errorCode);
 });

@@ -29,5 +29,8 @@ export function buildScanUrl(publicBaseUrl: string, tagCode: string): string {
   return `${publicBaseUrl}/scanTag/${tagCode}`;
 }
 
-/** Without trailing slashes. */
-export const baseUrlSchema = z.url().overwrite((url) => url.replace(/\/+$/, ''));
+/** A URL to which a path can be appended. Outputs it without trailing slashes. */
+export const baseUrlSchema = z
+  .url()
+  .regex(/^https?:\/\/[^?#]+$/, 'expected an http or https URL without a query or fragment')
+  .overwrite((url) => url.replace(/\/+$/, ''));

@@ -6,7 +6,7 @@ import type { ScanEvent } from '@dastak/domain/scans/scanEvent';
 import { Timestamp, type DocumentData } from 'firebase-admin/firestore';
 import { getOwnerPhoneReference, getOwnerReference } from '../auth/owners';
 import type { Dependencies } from '../dependencies';
-import { getOwnerCollection, tryWrite } from '../platform/firestore';
+import { getOwnerCollection, readDocuments, tryWrite } from '../platform/firestore';
 import { CHANNEL_SENDERS, type AddressedAlert } from './channels';
 import { getDeliveryCollection, type Channel, type Delivery } from './deliveries';
 
@@ -40,11 +40,12 @@ async function loadAlert(
   delivery: Delivery,
 ): Promise<AddressedAlert | null> {
   const { ownerId, collectionName, documentId } = delivery;
-  const [ownerSnapshot, phoneSnapshot, sourceSnapshot] = await Promise.all([
-    getOwnerReference(dependencies, ownerId).get(),
-    getOwnerPhoneReference(dependencies, ownerId).get(),
-    getOwnerCollection<DocumentData>(dependencies, ownerId, collectionName).doc(documentId).get(),
-  ]);
+  const [ownerSnapshot, phoneSnapshot, sourceSnapshot] = await readDocuments(
+    dependencies,
+    getOwnerReference(dependencies, ownerId),
+    getOwnerPhoneReference(dependencies, ownerId),
+    getOwnerCollection<DocumentData>(dependencies, ownerId, collectionName).doc(documentId),
+  );
   const owner = ownerSnapshot.data();
   const phone = phoneSnapshot.data()?.phone;
   const source = sourceSnapshot.data();

@@ -1,6 +1,7 @@
 import { DAY_MS, SECOND_MS } from '@dastak/domain/durations';
+import { hasErrorCode } from '@dastak/domain/errors';
 import { Timestamp, type CollectionReference } from 'firebase-admin/firestore';
-import { getOwnerReference } from '../auth/owners';
+import { createOwnedDocument } from '../auth/owners';
 import type { Dependencies } from '../dependencies';
 import {
   buildExpiry,
@@ -73,12 +74,11 @@ export async function createDelivery(
   deliveryId: string,
   delivery: Delivery,
 ): Promise<boolean> {
-  let hasOwner = false;
-  const isCommitted = await tryWrite(
-    database.firestore.runTransaction(async (transaction) => {
-      hasOwner = (await transaction.get(getOwnerReference(database, delivery.ownerId))).exists;
-      if (hasOwner) transaction.create(getDeliveryCollection(database).doc(deliveryId), delivery);
-    }),
-  );
-  return isCommitted && hasOwner;
+  const reference = getDeliveryCollection(database).doc(deliveryId);
+  try {
+    return await tryWrite(createOwnedDocument(database, delivery.ownerId, reference, delivery));
+  } catch (error) {
+    if (hasErrorCode(error, 'unauthenticated')) return false;
+    throw error;
+  }
 }

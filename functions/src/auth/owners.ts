@@ -3,7 +3,7 @@ import { DomainError } from '@dastak/domain/errors';
 import type { Language } from '@dastak/domain/language';
 import type { Owner } from '@dastak/domain/owner';
 import { maskPhoneNumber } from '@dastak/domain/phoneNumber';
-import { Timestamp, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentData, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
 import type { Dependencies } from '../dependencies';
 import { getCollection, type Database } from '../platform/firestore';
 import { computeKeyedHash } from '../platform/hashing';
@@ -50,6 +50,19 @@ export async function requireOwner(
   const owner = (await transaction.get(getOwnerReference(database, ownerId))).data();
   if (!owner) throw new DomainError('unauthenticated');
   return owner;
+}
+
+/** Creates the document, or throws `unauthenticated` when the account of `ownerId` is deleted. */
+export function createOwnedDocument<Data extends DocumentData>(
+  database: Database,
+  ownerId: string,
+  reference: DocumentReference<Data>,
+  data: Data,
+): Promise<void> {
+  return database.firestore.runTransaction(async (transaction) => {
+    await requireOwner(database, transaction, ownerId);
+    transaction.create(reference, data);
+  });
 }
 
 /** Returns the id of the owner of `phone`. `language` applies to a new owner only. */

@@ -4,7 +4,7 @@ import type { Dependencies } from '../dependencies';
 import type { HttpHandler } from '../platform/defineFunctions';
 import { getRequestPath, parseFinderRequest, type FinderRequest } from './finderRequest';
 import type { Page } from './pages/page';
-import { PRIVACY_HEADERS, sendPage } from './pages/sendPage';
+import { sendPage } from './pages/sendPage';
 import {
   buildBodyTooLargePage,
   buildFailurePage,
@@ -16,6 +16,15 @@ import {
 const MAX_BODY_BYTE_COUNT = 16 * 1024;
 /** The Admin SDK retries for minutes while Firestore is unreachable. */
 const HANDLER_TIMEOUT_MS = 8000;
+
+/** For every response to a finder, whether or not it is a page. */
+const PRIVACY_HEADERS = {
+  'Cache-Control': 'no-store',
+  'Referrer-Policy': 'no-referrer',
+  'X-Content-Type-Options': 'nosniff',
+  'X-Frame-Options': 'DENY',
+  'X-Robots-Tag': 'noindex',
+};
 
 export type FinderResponse = Page | { redirectUrl: string } | { json: object };
 type MethodHandler = (

@@ -10,26 +10,11 @@ import {
 } from 'firebase-admin/firestore';
 import { getOwnerReference } from '../auth/owners';
 import type { Dependencies } from '../dependencies';
-import {
-  buildExpiry,
-  getCollection,
-  getOwnerCollection,
-  tryWrite,
-  type Expiry,
-} from '../platform/firestore';
+import { buildExpiry, getCollection, getOwnerCollection, readDocuments, tryWrite, writeIfUnchanged, type Expiry } from '../platform/firestore';
 import { computeKeyedHash } from '../platform/hashing';
-import {
-  findFreeSlot,
-  getQuotaCount,
-  getQuotaWindow,
-  getSlotReferences,
-  incrementQuota,
-  occupySlot,
-  type RateLimit,
-} from '../platform/rateLimit';
+import { findFreeSlot, getQuotaCount, getQuotaWindow, getSlotReferences, incrementQuota, type RateLimit } from '../platform/rateLimit';
 import { getTagCollection } from '../tags/tags';
 import type { FinderRequest } from './finderRequest';
-import { readDocuments } from './readDocuments';
 import type { LinkedTag } from './tagLookup';
 
 const VISIT_DURATION_MS = 10 * MINUTE_MS;
@@ -110,7 +95,7 @@ export async function logScan(
 
   const scanEventId = randomUUID();
   const batch = createEventBatch(dependencies, linkedTag, scanEventId, NO_MESSAGE);
-  occupySlot(batch, visit, { scanEventId, ...buildExpiry(nowMs + VISIT_DURATION_MS) });
+  writeIfUnchanged(batch, visit, { scanEventId, ...buildExpiry(nowMs + VISIT_DURATION_MS) });
   incrementQuota(batch, quota);
   // A conflict means that a concurrent request logged this visit, or that the tag is deleted.
   await tryWrite(batch.commit());
@@ -141,7 +126,7 @@ export async function storeMessage(
 
     const nowMs = dependencies.clock.now();
     const batch = createEventBatch(dependencies, linkedTag, eventId, content);
-    occupySlot(batch, findFreeSlot(slots, nowMs), buildExpiry(nowMs + MESSAGE_LIMIT.windowMs));
+    writeIfUnchanged(batch, findFreeSlot(slots, nowMs), buildExpiry(nowMs + MESSAGE_LIMIT.windowMs));
     const scanEventId = getCurrentVisit(visit, nowMs)?.scanEventId;
     if (scanEventId !== undefined)
       batch.delete(getScanEventReference(dependencies, linkedTag, scanEventId));

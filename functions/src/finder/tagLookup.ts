@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@dastak/domain/durations';
 import { tagCodeSchema } from '@dastak/domain/tags/tagCode';
 import { getOwnerReference, type StoredOwner } from '../auth/owners';
 import type { Dependencies } from '../dependencies';
+import { readDocuments } from '../platform/firestore';
 import {
   getQuotaCount,
   getQuotaWindow,
@@ -14,7 +15,6 @@ import type { FinderResponse } from './createFinderHandler';
 import type { FinderRequest } from './finderRequest';
 import type { PageContext } from './pages/page';
 import { buildSuspendedPage, buildUnknownTagPage, buildUnlinkedPage } from './pages/statusPages';
-import { readDocuments } from './readDocuments';
 
 /** Counts codes that were never issued. Generous, because mobile networks share addresses. */
 export const UNKNOWN_CODE_LIMIT: RateLimit = {

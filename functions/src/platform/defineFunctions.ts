@@ -1,6 +1,8 @@
 import { DomainError } from '@dastak/domain/errors';
 import { FUNCTIONS_REGION } from '@dastak/domain/region';
 import type { Response } from 'express';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { onDocumentCreated, type DocumentOptions } from 'firebase-functions/firestore';
 import {
   HttpsError,
   onCall,
@@ -11,6 +13,7 @@ import {
   type HttpsOptions,
   type Request,
 } from 'firebase-functions/https';
+import { onSchedule, type ScheduleOptions } from 'firebase-functions/scheduler';
 import type { Dependencies, GetDependencies } from '../dependencies';
 
 export type CallableHandler = (
@@ -22,6 +25,16 @@ export type HttpHandler = (
   request: Request,
   response: Response,
 ) => Promise<void>;
+type ScheduledHandler = (dependencies: Dependencies) => Promise<unknown>;
+type TriggerHandler = (
+  dependencies: Dependencies,
+  ownerId: string,
+  snapshot: DocumentSnapshot,
+) => Promise<unknown>;
+
+type DeployedFunction = Pick<HttpsFunction, '__endpoint'>;
+/** Functions of any trigger type, by their deployed name. */
+export type FunctionMap = Record<string, DeployedFunction>;
 
 /** A dynamic `import()` of a handler's module, so that an instance loads only its own handler. */
 export type HandlerLoader<Handler> = () => Promise<{ default: Handler }>;
@@ -69,5 +82,44 @@ export function defineHttpFunction(
   });
 }
 
-/** Functions of any trigger type, by their deployed name. */
-export type FunctionMap = Record<string, Pick<HttpsFunction, '__endpoint'>>;
+/** The runtime logs a thrown error without redaction, so it receives one that holds no data. */
+async function runBackgroundHandler(
+  { logger }: Dependencies,
+  run: () => Promise<unknown>,
+): Promise<void> {
+  try {
+    await run();
+  } catch (error) {
+    logger.error('Unhandled error in background function', { error });
+    throw new Error('Background function failed; the previous log entry has the cause');
+  }
+}
+
+export function defineScheduledFunction(
+  getDependencies: GetDependencies,
+  loadHandler: HandlerLoader<ScheduledHandler>,
+  options: ScheduleOptions,
+): DeployedFunction {
+  return onSchedule({ region: FUNCTIONS_REGION, ...options }, () => {
+    const dependencies = getDependencies();
+    return runBackgroundHandler(dependencies, async () => {
+      const { default: handler } = await loadHandler();
+      await handler(dependencies);
+    });
+  });
+}
+
+/** Runs for each document created at `options.document`, which must contain `{ownerId}`. */
+export function defineCreationTrigger(
+  getDependencies: GetDependencies,
+  loadHandler: HandlerLoader<TriggerHandler>,
+  options: DocumentOptions,
+): DeployedFunction {
+  return onDocumentCreated({ region: FUNCTIONS_REGION, ...options }, ({ data, params }) => {
+    const dependencies = getDependencies();
+    return runBackgroundHandler(dependencies, async () => {
+      const { default: handler } = await loadHandler();
+      if (params.ownerId && data?.exists) await handler(dependencies, params.ownerId, data);
+    });
+  });
+}

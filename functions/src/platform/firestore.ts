@@ -1,6 +1,6 @@
 import type { OwnerCollectionName, RootCollectionName } from '@dastak/domain/collections';
 import { DAY_MS } from '@dastak/domain/durations';
-import { GrpcStatus, Timestamp, type CollectionReference } from 'firebase-admin/firestore';
+import { GrpcStatus, Timestamp, type CollectionReference, type DocumentData, type DocumentReference, type DocumentSnapshot, type WriteBatch } from 'firebase-admin/firestore';
 import type { Dependencies } from '../dependencies';
 
 export type Database = Pick<Dependencies, 'firestore'>;
@@ -33,6 +33,28 @@ export function getOwnerCollection<Data>(
   return getCollection(database, 'owners')
     .doc(ownerId)
     .collection(name) as CollectionReference<Data>;
+}
+
+/** `getAll` with each snapshot's type: one round trip, and one consistent read time. */
+export function readDocuments<Data extends DocumentData[]>(
+  { firestore }: Database,
+  ...references: { [Index in keyof Data]: DocumentReference<Data[Index]> }
+): Promise<{ [Index in keyof Data]: DocumentSnapshot<Data[Index]> }> {
+  return firestore.getAll(...references) as Promise<{
+    [Index in keyof Data]: DocumentSnapshot<Data[Index]>;
+  }>;
+}
+
+/** Adds a write of `data` to `batch`, which then fails if the document changed after `snapshot`. */
+export function writeIfUnchanged<Data extends DocumentData>(
+  batch: WriteBatch,
+  snapshot: DocumentSnapshot<Data>,
+  data: Data,
+): WriteBatch {
+  const reference = snapshot.ref as DocumentReference;
+  return snapshot.updateTime
+    ? batch.update(reference, data as DocumentData, { lastUpdateTime: snapshot.updateTime })
+    : batch.create(reference, data);
 }
 
 const CONFLICT_STATUSES: unknown[] = [

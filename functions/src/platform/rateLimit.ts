@@ -1,14 +1,8 @@
 import { MINUTE_MS } from '@dastak/domain/durations';
 import { DomainError } from '@dastak/domain/errors';
-import {
-  FieldValue,
-  type DocumentData,
-  type DocumentReference,
-  type DocumentSnapshot,
-  type WriteBatch,
-} from 'firebase-admin/firestore';
+import { FieldValue, type DocumentReference, type DocumentSnapshot, type WriteBatch } from 'firebase-admin/firestore';
 import type { Dependencies } from '../dependencies';
-import { buildExpiry, getCollection, tryWrite, type Expiry } from './firestore';
+import { buildExpiry, getCollection, readDocuments, tryWrite, writeIfUnchanged, type Expiry } from './firestore';
 import { computeKeyedHash } from './hashing';
 
 export interface RateLimit {
@@ -27,18 +21,6 @@ function createRateLimitError(retryAfterMs: number): DomainError {
 
 function getSlotExpiryMs(slot: DocumentSnapshot<Expiry>): number {
   return slot.data()?.expiresAt.toMillis() ?? 0;
-}
-
-/** Adds a write of `data` to `batch`, which then fails if `slot` changed since it was read. */
-export function occupySlot<Data extends Expiry>(
-  batch: WriteBatch,
-  slot: DocumentSnapshot<Data>,
-  data: Data,
-): WriteBatch {
-  const reference = slot.ref as DocumentReference;
-  return slot.updateTime
-    ? batch.update(reference, data as DocumentData, { lastUpdateTime: slot.updateTime })
-    : batch.create(reference, data);
 }
 
 export function getSlotReferences(
@@ -76,10 +58,10 @@ export async function acquireSlot(
   const references = getSlotReferences(dependencies, limit, ...subject);
   // A failed write means that a concurrent request occupied the slot, so the free slots run out.
   for (;;) {
-    const slots = (await firestore.getAll(...references)) as DocumentSnapshot<Expiry>[];
+    const slots = await readDocuments(dependencies, ...references);
     const nowMs = clock.now();
     const slot = findFreeSlot(slots, nowMs);
-    const batch = occupySlot(firestore.batch(), slot, buildExpiry(nowMs + limit.windowMs));
+    const batch = writeIfUnchanged(firestore.batch(), slot, buildExpiry(nowMs + limit.windowMs));
     if (await tryWrite(batch.commit())) return slot.ref;
   }
 }

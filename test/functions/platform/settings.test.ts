@@ -31,3 +31,12 @@ test('a trailing slash in PUBLIC_BASE_URL is ignored', () => {
   });
   expect(settings.PUBLIC_BASE_URL).toBe('https://tags.example');
 });
+
+test.each(['tags.example:443', 'https://tags.example/?lang=hi', 'https://tags.example/#'])(
+  'PUBLIC_BASE_URL=%s is refused, because its QR codes would not open',
+  (url) => {
+    expect(() => parseSettings({ ...DEVELOPMENT_ENVIRONMENT, PUBLIC_BASE_URL: url })).toThrow(
+      'PUBLIC_BASE_URL is invalid',
+    );
+  },
+);

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createTagContract, deleteTagContract } from '@dastak/domain/tags/contracts';
+import { MAX_TAG_COUNT } from '@dastak/domain/tags/tag';
 import { seedOwner, seedTag } from '../../../dev/demo/seedOwner';
+import { getOwnerCollection } from '../../../functions/src/platform/firestore';
 import { getTagCodeReference } from '../../../functions/src/tags/tagCodes';
 import { getTagCollection } from '../../../functions/src/tags/tags';
 import { createTestServer } from '../../support/createTestServer';
@@ -34,6 +36,34 @@ test('a repeated idempotencyKey returns the same tag', async () => {
   const input = buildInput();
   const firstResult = await server.call(createTagContract, input, { owner });
   expect(await server.call(createTagContract, input, { owner })).toEqual(firstResult);
+});
+
+describe('the tag limit', () => {
+  async function seedOwnerBelowLimit() {
+    const owner = await seedOwner(dependencies);
+    const tags = getOwnerCollection<object>(dependencies, owner.ownerId, 'tags');
+    const batch = dependencies.firestore.batch();
+    for (let index = 1; index < MAX_TAG_COUNT; index++) batch.create(tags.doc(), {});
+    await batch.commit();
+    return owner;
+  }
+
+  test('a repeated request for the last allowed tag returns that tag', async () => {
+    const owner = await seedOwnerBelowLimit();
+    const input = buildInput();
+    const firstResult = await server.call(createTagContract, input, { owner });
+    expect(await server.call(createTagContract, input, { owner })).toEqual(firstResult);
+  });
+
+  test('of two concurrent requests for the last allowed tag, one is refused', async () => {
+    const owner = await seedOwnerBelowLimit();
+    const results = await Promise.allSettled(
+      [buildInput(), buildInput()].map((input) => server.call(createTagContract, input, { owner })),
+    );
+    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
+      { reason: { code: 'tagLimitReached' } },
+    ]);
+  });
 });
 
 test('createTag refuses a signed-out caller', async () => {

@@ -8,15 +8,6 @@ import { PAGE_ASSETS, type PageAssets } from './pageAssets';
 /** The default quality of 11 takes about ten times longer. */
 const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } };
 
-/** For every response to a finder, whether or not it is a page. */
-export const PRIVACY_HEADERS = {
-  'Cache-Control': 'no-store',
-  'Referrer-Policy': 'no-referrer',
-  'X-Content-Type-Options': 'nosniff',
-  'X-Frame-Options': 'DENY',
-  'X-Robots-Tag': 'noindex',
-};
-
 function computeHashSource(source: string): string {
   return `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
 }
@@ -39,7 +30,6 @@ export function sendPage(response: Response, page: Page): void {
     .status(page.status ?? 200)
     .type('html')
     .vary('Accept-Encoding')
-    .set(PRIVACY_HEADERS)
     .set('Content-Security-Policy', buildContentSecurityPolicy(PAGE_ASSETS[page.assetName]));
   if (page.retryAfterMinutes !== undefined)
     response.set('Retry-After', String(page.retryAfterMinutes * 60));
