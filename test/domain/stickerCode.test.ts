@@ -33,6 +33,8 @@ test.each([
   ' 7KQ4-M2XO\n',
   '७KQ४ M२X०',
   'https://example.com/scanTag/7KQ4M2X0?lang=hi ',
+  'example.com/scanTag/7KQ4M2X0',
+  'My sticker: https://example.com/scanTag/7KQ4M2X0.',
 ])('the code field reads %j as 7KQ4M2X0', (tagCode) => {
   expect(stickerCodeFormSchema.parse({ tagCode })).toEqual({ tagCode: '7KQ4M2X0' });
 });

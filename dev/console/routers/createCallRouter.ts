@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { closeTimedOutCalls } from '../../../functions/src/calls/closeTimedOutCalls';
+import closeTimedOutCalls from '../../../functions/src/calls/closeTimedOutCalls';
 import type { Dependencies } from '../../../functions/src/dependencies';
 import { expireProxySession } from '../../fakes/expireProxySession';
 import { callScriptSchema, simulateCall, type SimulatedCall } from '../../fakes/simulateCall';

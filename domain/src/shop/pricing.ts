@@ -4,7 +4,7 @@ import type { OrderItem } from './order';
 import type { Product } from './product';
 
 export const MAX_QUANTITY = 20;
-export const SHIPPING_PAISE = 49 * PAISE_PER_RUPEE;
+const SHIPPING_PAISE = 49 * PAISE_PER_RUPEE;
 export const FREE_SHIPPING_SUBTOTAL_PAISE = 499 * PAISE_PER_RUPEE;
 export const MAX_CASH_TOTAL_PAISE = 2000 * PAISE_PER_RUPEE;
 

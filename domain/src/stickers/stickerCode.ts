@@ -9,10 +9,10 @@ export function parseScanUrl(content: string): string | null {
   return tagCodeSchema.safeParse(SCAN_URL.exec(content)?.[1]).data ?? null;
 }
 
-/** The code field accepts a typed code or a pasted scan URL. */
-export const stickerCodeFormSchema = z.object({
-  tagCode: z
-    .string()
-    .overwrite((input) => parseScanUrl(input) ?? input)
-    .pipe(tagCodeSchema),
-});
+/** A code field accepts a typed code, or pasted text that contains a scan URL. */
+export const enteredTagCodeSchema = z
+  .string()
+  .overwrite((input) => /\/scanTag\/(\w+)/i.exec(input)?.[1] ?? input)
+  .pipe(tagCodeSchema);
+
+export const stickerCodeFormSchema = z.object({ tagCode: enteredTagCodeSchema });

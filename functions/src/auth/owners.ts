@@ -3,7 +3,12 @@ import { DomainError } from '@dastak/domain/errors';
 import type { Language } from '@dastak/domain/language';
 import type { Owner } from '@dastak/domain/owner';
 import { maskPhoneNumber } from '@dastak/domain/phoneNumber';
-import { Timestamp, type DocumentData, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
+import {
+  Timestamp,
+  type DocumentData,
+  type DocumentReference,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import type { Dependencies } from '../dependencies';
 import { getCollection, type Database } from '../platform/firestore';
 import { computeKeyedHash } from '../platform/hashing';

@@ -7,7 +7,7 @@ import { closeCall } from './closeCall';
 const MAX_CALLS_PER_RUN = 200;
 
 /** Closes the calls whose `ended` event never arrived. */
-export async function closeTimedOutCalls(dependencies: Dependencies): Promise<void> {
+export default async function closeTimedOutCalls(dependencies: Dependencies): Promise<void> {
   const timedOutCalls = await getActiveCallCollection(dependencies)
     .where('timeoutAt', '<=', Timestamp.fromMillis(dependencies.clock.now()))
     .limit(MAX_CALLS_PER_RUN)

@@ -1,7 +1,9 @@
-import { FUNCTIONS_REGION } from '@dastak/domain/region';
-import { onSchedule } from 'firebase-functions/scheduler';
 import type { GetDependencies } from '../dependencies';
-import { defineHttpFunction, type FunctionMap } from '../platform/defineFunctions';
+import {
+  defineHttpFunction,
+  defineScheduledFunction,
+  type FunctionMap,
+} from '../platform/defineFunctions';
 
 export function createCallFunctions(getDependencies: GetDependencies): FunctionMap {
   return {
@@ -9,12 +11,10 @@ export function createCallFunctions(getDependencies: GetDependencies): FunctionM
     callWebhook: defineHttpFunction(getDependencies, () => import('./callWebhook'), {
       minInstances: 1,
     }),
-    closeTimedOutCalls: onSchedule(
-      { region: FUNCTIONS_REGION, schedule: 'every 5 minutes' },
-      async () => {
-        const { closeTimedOutCalls } = await import('./closeTimedOutCalls');
-        await closeTimedOutCalls(getDependencies());
-      },
+    closeTimedOutCalls: defineScheduledFunction(
+      getDependencies,
+      () => import('./closeTimedOutCalls'),
+      { schedule: 'every 5 minutes' },
     ),
   };
 }

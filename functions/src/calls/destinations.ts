@@ -30,6 +30,7 @@ export async function findOwnerPhone(
 export async function findDestination(
   database: Database,
   session: ProxySession,
+  callerPhone: string,
 ): Promise<Destination | undefined> {
   const [ownerPhone, tagSnapshot, callerSnapshot, contactsSnapshot] = await Promise.all([
     findOwnerPhone(database, session.ownerId),
@@ -42,7 +43,8 @@ export async function findDestination(
   return {
     tag,
     ownerPhone,
-    contacts: listContacts(contactsSnapshot),
+    // A contact who is calling would be rung on their own line, and its voicemail could answer.
+    contacts: listContacts(contactsSnapshot).filter(({ phone }) => phone !== callerPhone),
     isCallerBlocked: callerSnapshot.data()?.blocked ?? false,
   };
 }

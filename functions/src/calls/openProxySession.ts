@@ -11,7 +11,7 @@ import { DomainError } from '@dastak/domain/errors';
 import { maskPhoneNumber } from '@dastak/domain/phoneNumber';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { Dependencies } from '../dependencies';
-import { tryWrite } from '../platform/firestore';
+import { tryWrite, writeIfUnchanged } from '../platform/firestore';
 import { invokeGateway } from '../platform/invokeGateway';
 import { acquireSlot, type RateLimit } from '../platform/rateLimit';
 import { findOwnerPhone } from './destinations';
@@ -82,13 +82,12 @@ async function bindProxyNumber(
 
     const { proxyNumber, snapshot } = binding;
     const session = buildSession({ ...identity, proxyNumber }, now);
-    const write = snapshot.updateTime
-      ? snapshot.ref.update(
-          { ...serializeSession(session) },
-          { lastUpdateTime: snapshot.updateTime },
-        )
-      : snapshot.ref.create(serializeSession(session));
-    if (await tryWrite(write)) return { proxyNumber, expiresAtMs: session.expiresAt };
+    const batch = writeIfUnchanged(
+      dependencies.firestore.batch(),
+      snapshot,
+      serializeSession(session),
+    );
+    if (await tryWrite(batch.commit())) return { proxyNumber, expiresAtMs: session.expiresAt };
   }
 }
 

@@ -94,7 +94,7 @@ export async function startCall(dependencies: Dependencies, dial: Dial): Promise
     const session = deserializeSession(sessionSnapshot);
     const incomingCall = {
       session,
-      destination: session && (await findDestination(dependencies, session)),
+      destination: session && (await findDestination(dependencies, session, dial.callerPhone)),
       isReturnCall: !session && (await detectReturnCall(dependencies, dial)),
     };
     const decision = decideRouting(incomingCall, dependencies.clock.now());

@@ -10,9 +10,24 @@ import {
 } from 'firebase-admin/firestore';
 import { getOwnerReference } from '../auth/owners';
 import type { Dependencies } from '../dependencies';
-import { buildExpiry, getCollection, getOwnerCollection, readDocuments, tryWrite, writeIfUnchanged, type Expiry } from '../platform/firestore';
+import {
+  buildExpiry,
+  getCollection,
+  getOwnerCollection,
+  readDocuments,
+  tryWrite,
+  writeIfUnchanged,
+  type Expiry,
+} from '../platform/firestore';
 import { computeKeyedHash } from '../platform/hashing';
-import { findFreeSlot, getQuotaCount, getQuotaWindow, getSlotReferences, incrementQuota, type RateLimit } from '../platform/rateLimit';
+import {
+  findFreeSlot,
+  getQuotaCount,
+  getQuotaWindow,
+  getSlotReferences,
+  incrementQuota,
+  type RateLimit,
+} from '../platform/rateLimit';
 import { getTagCollection } from '../tags/tags';
 import type { FinderRequest } from './finderRequest';
 import type { LinkedTag } from './tagLookup';
@@ -126,7 +141,11 @@ export async function storeMessage(
 
     const nowMs = dependencies.clock.now();
     const batch = createEventBatch(dependencies, linkedTag, eventId, content);
-    writeIfUnchanged(batch, findFreeSlot(slots, nowMs), buildExpiry(nowMs + MESSAGE_LIMIT.windowMs));
+    writeIfUnchanged(
+      batch,
+      findFreeSlot(slots, nowMs),
+      buildExpiry(nowMs + MESSAGE_LIMIT.windowMs),
+    );
     const scanEventId = getCurrentVisit(visit, nowMs)?.scanEventId;
     if (scanEventId !== undefined)
       batch.delete(getScanEventReference(dependencies, linkedTag, scanEventId));

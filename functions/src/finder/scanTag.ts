@@ -1,4 +1,4 @@
-import { tagCodeSchema } from '@dastak/domain/tags/tagCode';
+import { enteredTagCodeSchema } from '@dastak/domain/stickers/stickerCode';
 import pTimeout from 'p-timeout';
 import { createFinderHandler, type FinderResponse } from './createFinderHandler';
 import type { FinderRequest } from './finderRequest';
@@ -13,9 +13,7 @@ const SCAN_LOG_TIMEOUT_MS = 3000;
 
 /** Shows the code entry page, or leads from its form to the tag's own URL. */
 function respondToCodeEntry({ context, fields }: FinderRequest): FinderResponse {
-  // The field may hold a whole scan URL, pasted from a scanner app.
-  const typedCode = /\/scanTag\/(\w+)/.exec(fields.code ?? '')?.[1] ?? fields.code;
-  const tagCode = tagCodeSchema.safeParse(typedCode).data;
+  const tagCode = enteredTagCodeSchema.safeParse(fields.code).data;
   if (tagCode === undefined) return buildCodeEntryPage(context, fields.code);
   return { redirectUrl: buildPageUrl(context, getScanPath(tagCode)) };
 }

@@ -50,7 +50,7 @@ export function parseAmountPaise(input: string): number {
 
 export function parseBaseUrl(input: string): string {
   const result = baseUrlSchema.safeParse(input);
-  if (!result.success || !/^https?:\/\/[^?#]+$/.test(result.data))
+  if (!result.success)
     throw new InvalidArgumentError('Expected an http or https URL without a query.');
   return result.data;
 }

@@ -2,10 +2,8 @@ import { DomainError } from '@dastak/domain/errors';
 import type { CartItem, CheckoutDetails } from '@dastak/domain/shop/contracts';
 import type { OrderItem } from '@dastak/domain/shop/order';
 import { buildOrderItem, computeTotals } from '@dastak/domain/shop/pricing';
-import type { Product } from '@dastak/domain/shop/product';
-import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { Dependencies } from '../dependencies';
-import type { Database } from '../platform/firestore';
+import { readDocuments, type Database } from '../platform/firestore';
 import { computeKeyedHash } from '../platform/hashing';
 import { getCurrentTimestamp, getProductCollection, type StoredOrder } from './orders';
 
@@ -20,7 +18,7 @@ interface NewOrder extends CheckoutDetails {
 /** Throws `productUnavailable` for an unknown or inactive product. */
 export async function priceCartItems(database: Database, items: CartItem[]): Promise<OrderItem[]> {
   const references = items.map(({ productId }) => getProductCollection(database).doc(productId));
-  const snapshots = (await database.firestore.getAll(...references)) as DocumentSnapshot<Product>[];
+  const snapshots = await readDocuments(database, ...references);
   return items.map(({ productId, qty }, index) => {
     const product = snapshots[index]?.data();
     if (!product?.active) throw new DomainError('productUnavailable', { productId });

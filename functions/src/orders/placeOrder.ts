@@ -4,7 +4,7 @@ import { placeOrderContract } from '@dastak/domain/shop/contracts';
 import { isAwaitingPayment } from '@dastak/domain/shop/order';
 import { getCashRefusal } from '@dastak/domain/shop/pricing';
 import type { z } from 'zod';
-import { requireOwner } from '../auth/owners';
+import { createOwnedDocument } from '../auth/owners';
 import type { Dependencies } from '../dependencies';
 import { createOwnerHandler } from '../platform/callableHandlers';
 import { tryWrite } from '../platform/firestore';
@@ -57,12 +57,7 @@ async function placeOrder(
   const output = await buildOutput(dependencies, orderId, order);
   await consumeQuota(dependencies, DAILY_ORDER_LIMIT, ownerId);
 
-  const isCreated = await tryWrite(
-    dependencies.firestore.runTransaction(async (transaction) => {
-      await requireOwner(dependencies, transaction, ownerId);
-      transaction.create(reference, order);
-    }),
-  );
+  const isCreated = await tryWrite(createOwnedDocument(dependencies, ownerId, reference, order));
   if (isCreated) return output;
 
   const concurrentOrder = (await reference.get()).data();

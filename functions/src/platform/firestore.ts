@@ -1,6 +1,14 @@
 import type { OwnerCollectionName, RootCollectionName } from '@dastak/domain/collections';
 import { DAY_MS } from '@dastak/domain/durations';
-import { GrpcStatus, Timestamp, type CollectionReference, type DocumentData, type DocumentReference, type DocumentSnapshot, type WriteBatch } from 'firebase-admin/firestore';
+import {
+  GrpcStatus,
+  Timestamp,
+  type CollectionReference,
+  type DocumentData,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
 import type { Dependencies } from '../dependencies';
 
 export type Database = Pick<Dependencies, 'firestore'>;

@@ -1,8 +1,20 @@
 import { MINUTE_MS } from '@dastak/domain/durations';
 import { DomainError } from '@dastak/domain/errors';
-import { FieldValue, type DocumentReference, type DocumentSnapshot, type WriteBatch } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
 import type { Dependencies } from '../dependencies';
-import { buildExpiry, getCollection, readDocuments, tryWrite, writeIfUnchanged, type Expiry } from './firestore';
+import {
+  buildExpiry,
+  getCollection,
+  readDocuments,
+  tryWrite,
+  writeIfUnchanged,
+  type Expiry,
+} from './firestore';
 import { computeKeyedHash } from './hashing';
 
 export interface RateLimit {

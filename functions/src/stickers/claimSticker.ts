@@ -1,48 +1,23 @@
 import { claimStickerContract } from '@dastak/domain/stickers/contracts';
-import type { Transaction } from 'firebase-admin/firestore';
-import type { z } from 'zod';
-import { requireOwner } from '../auth/owners';
-import type { Dependencies } from '../dependencies';
+import { Timestamp } from 'firebase-admin/firestore';
 import { createOwnerHandler } from '../platform/callableHandlers';
 import { getTagCodeReference } from '../tags/tagCodes';
-import { assertTagCapacity, buildNewTag, getTagCollection } from '../tags/tags';
+import { addTag } from '../tags/tags';
 import { assertClaimable, runWithGuessLimit } from './claimRules';
 import { getStickerStockReference } from './stickerStock';
 
-async function linkSticker(
-  dependencies: Dependencies,
-  transaction: Transaction,
-  ownerId: string,
-  input: z.output<typeof claimStickerContract.input>,
-): Promise<z.input<typeof claimStickerContract.output>> {
-  // The idempotency key is the tag's id, so a repeated request finds the tag that it created.
-  const { idempotencyKey: tagId, tagCode } = input;
-  const [tag, entry, stock] = await Promise.all([
-    transaction.get(getTagCollection(dependencies, ownerId).doc(tagId)),
-    transaction.get(getTagCodeReference(dependencies, tagCode)),
-    transaction.get(getStickerStockReference(dependencies, tagCode)),
-    requireOwner(dependencies, transaction, ownerId),
-  ]);
-  const existingTag = tag.data();
-  if (existingTag) return { tagId, tagCode: existingTag.code };
-
-  const nowMs = dependencies.clock.now();
-  assertClaimable({ ownerId, entry: entry.data(), stock: stock.data(), nowMs });
-  const newTag = buildNewTag(dependencies, { ownerId, code: tagCode, kind: 'sticker' }, input);
-  transaction.create(tag.ref, newTag);
-  transaction.set(entry.ref, { state: 'linked', ownerId, tagId });
-  transaction.update(stock.ref, { claimedBy: ownerId, claimedAt: newTag.createdAt });
-  return { tagId, tagCode };
-}
-
-export default createOwnerHandler(
-  claimStickerContract,
-  async (dependencies, { input, ownerId }) => {
-    await assertTagCapacity(dependencies, ownerId);
-    return runWithGuessLimit(dependencies, ownerId, () =>
-      dependencies.firestore.runTransaction((transaction) =>
-        linkSticker(dependencies, transaction, ownerId, input),
-      ),
-    );
-  },
+export default createOwnerHandler(claimStickerContract, (dependencies, { input, ownerId }) =>
+  runWithGuessLimit(dependencies, ownerId, () =>
+    addTag(dependencies, ownerId, input, async (transaction, tagId) => {
+      const [entry, stock] = await Promise.all([
+        transaction.get(getTagCodeReference(dependencies, input.tagCode)),
+        transaction.get(getStickerStockReference(dependencies, input.tagCode)),
+      ]);
+      const nowMs = dependencies.clock.now();
+      assertClaimable({ ownerId, entry: entry.data(), stock: stock.data(), nowMs });
+      transaction.set(entry.ref, { state: 'linked', ownerId, tagId });
+      transaction.update(stock.ref, { claimedBy: ownerId, claimedAt: Timestamp.fromMillis(nowMs) });
+      return { code: input.tagCode, kind: 'sticker' };
+    }),
+  ),
 );

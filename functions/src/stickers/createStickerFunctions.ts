@@ -5,6 +5,10 @@ export function createStickerFunctions(getDependencies: GetDependencies): Functi
   return {
     checkSticker: defineCallable(getDependencies, () => import('./checkSticker')),
     claimSticker: defineCallable(getDependencies, () => import('./claimSticker')),
-    renderTagSheet: defineCallable(getDependencies, () => import('./renderTagSheet')),
+    // pdfkit and its fonts take an instance to about 200 MB, too close to the default of 256 MiB.
+    renderTagSheet: defineCallable(getDependencies, () => import('./renderTagSheet'), {
+      memory: '512MiB',
+      concurrency: 8,
+    }),
   };
 }

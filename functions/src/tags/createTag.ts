@@ -13,7 +13,11 @@ export default createOwnerHandler(createTagContract, async (dependencies, { inpu
   return addTag(dependencies, ownerId, input, (transaction, tagId) => {
     // `create` fails on a collision among the 2^40 codes; the owner's retry then draws another.
     const code = generateTagCode();
-    transaction.create(getTagCodeReference(dependencies, code), { state: 'linked', ownerId, tagId });
+    transaction.create(getTagCodeReference(dependencies, code), {
+      state: 'linked',
+      ownerId,
+      tagId,
+    });
     return { code, kind: 'etag' };
   });
 });

@@ -64,9 +64,3 @@ export function addTag(
     return { tagId, tagCode: link.code };
   });
 }
-
-/** Throws `tagLimitReached` when the owner has `MAX_TAG_COUNT` tags. */
-export async function assertTagCapacity(database: Database, ownerId: string): Promise<void> {
-  const { count } = (await getTagCollection(database, ownerId).count().get()).data();
-  if (count >= MAX_TAG_COUNT) throw new DomainError('tagLimitReached', { maxCount: MAX_TAG_COUNT });
-}

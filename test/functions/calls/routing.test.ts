@@ -125,6 +125,12 @@ describe('rollover', () => {
     return { ...session, first, second };
   }
 
+  test('a contact who is the caller is not rung', async () => {
+    const { owner, tag, first, second } = await seedRollover();
+    const call = await dialNumber(await openSession(tag, first.phone));
+    expect(call.dialAttempts).toMatchObject([{ number: owner.phone }, { number: second.phone }]);
+  });
+
   test('contacts ring for 20 s each in priority order, from the proxy number', async () => {
     const { owner, first, second, numbers } = await seedRollover();
     expect(await dialNumber(numbers)).toEqual({
