@@ -10,13 +10,19 @@ const PHONE_AND_ADDRESS_LIMIT: RateLimit = {
   maxCount: 3,
   windowMs: 15 * MINUTE_MS,
 };
+/** Below `DAILY_PHONE_LIMIT`, so that one address cannot use up another person's sign-in codes. */
+const DAILY_PHONE_AND_ADDRESS_LIMIT: RateLimit = {
+  name: 'signInDailySend',
+  maxCount: 10,
+  windowMs: DAY_MS,
+};
 const DAILY_PHONE_LIMIT: RateLimit = { name: 'signInDailyPhone', maxCount: 20, windowMs: DAY_MS };
 const DAILY_ADDRESS_LIMIT: RateLimit = {
   name: 'signInDailyAddress',
   maxCount: 200,
   windowMs: DAY_MS,
 };
-/** Caps the SMS cost of abuse. Existing owners are not counted, so abuse cannot lock them out. */
+/** Caps the SMS cost of abuse. Existing owners are not counted, so it never locks them out. */
 const DAILY_UNKNOWN_NUMBER_LIMIT: RateLimit = {
   name: 'signInDailyUnknown',
   maxCount: 10_000,
@@ -27,7 +33,10 @@ export default createPublicHandler(
   requestCodeContract,
   async (dependencies, { input, clientAddress }) => {
     await acquireSlot(dependencies, PHONE_AND_ADDRESS_LIMIT, input.phone, clientAddress);
-    await consumeQuota(dependencies, DAILY_ADDRESS_LIMIT, clientAddress);
+    await Promise.all([
+      consumeQuota(dependencies, DAILY_PHONE_AND_ADDRESS_LIMIT, input.phone, clientAddress),
+      consumeQuota(dependencies, DAILY_ADDRESS_LIMIT, clientAddress),
+    ]);
     const [indexEntry] = await Promise.all([
       getPhoneIndexReference(dependencies, input.phone).get(),
       consumeQuota(dependencies, DAILY_PHONE_LIMIT, input.phone),

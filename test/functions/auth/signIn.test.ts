@@ -72,6 +72,17 @@ test('one number receives at most 20 codes a day, from any addresses', async () 
   await expect(requestCode(phone)).rejects.toMatchObject({ code: 'rateLimited' });
 });
 
+test('repeated requests from one address leave the number able to sign in from another', async () => {
+  server.advanceClock(DAY_MS - (server.dependencies.clock.now() % DAY_MS));
+  const phone = generatePhone();
+  const options = { clientAddress: generateClientAddress() };
+  for (let index = 0; index < 20; index++) {
+    await Promise.allSettled([server.call(requestCodeContract, { phone }, options)]);
+    server.advanceClock(15 * MINUTE_MS);
+  }
+  await expect(server.call(requestCodeContract, { phone })).resolves.toEqual({});
+});
+
 test('an SMS failure is reported as gatewayUnavailable', async () => {
   server.services.faults.set('sms', 'temporaryFailure');
   await expect(requestCode()).rejects.toMatchObject({ code: 'gatewayUnavailable' });
