@@ -16,6 +16,7 @@ import {
 import { advanceOrder, seedOrder, seedProducts } from '../../dev/demo/seedShopDemo';
 import { seedVaultDocument } from '../../dev/demo/seedVaultDocument';
 import { simulateCall } from '../../dev/fakes/simulateCall';
+import { getDeletionCollection } from '../../functions/src/account/accountDeletions';
 import { openProxySession } from '../../functions/src/calls/openProxySession';
 import { getContactCollection } from '../../functions/src/contacts/emergencyContacts';
 import { getCollection, getOwnerCollection } from '../../functions/src/platform/firestore';
@@ -111,7 +112,8 @@ export async function requestDeletion(server: TestServer, owner: SeededOwner) {
 }
 
 export function runPurgeTrigger(server: TestServer, { ownerId }: SeededOwner) {
-  return server.runTrigger('purgeAccount', undefined, { ownerId });
+  const deletion = getDeletionCollection(server.dependencies).doc(ownerId);
+  return server.runTrigger('purgeAccount', deletion, { ownerId });
 }
 
 export async function deleteAccount(server: TestServer, owner: SeededOwner) {

@@ -1,10 +1,13 @@
-import { FUNCTIONS_REGION } from '@dastak/domain/region';
-import { onDocumentCreated } from 'firebase-functions/firestore';
-import { onSchedule } from 'firebase-functions/scheduler';
 import type { GetDependencies } from '../dependencies';
-import { defineCallable, defineHttpFunction, type FunctionMap } from '../platform/defineFunctions';
+import {
+  defineCallable,
+  defineCreationTrigger,
+  defineHttpFunction,
+  defineScheduledFunction,
+  type FunctionMap,
+} from '../platform/defineFunctions';
 
-const PURGE_OPTIONS = { region: FUNCTIONS_REGION, timeoutSeconds: 540 };
+const BULK_DELETION_TIMEOUT_SEC = 540;
 
 export function createAccountFunctions(getDependencies: GetDependencies): FunctionMap {
   return {
@@ -15,23 +18,18 @@ export function createAccountFunctions(getDependencies: GetDependencies): Functi
       concurrency: 8,
     }),
     clearHistory: defineCallable(getDependencies, () => import('./clearHistory'), {
-      timeoutSeconds: 540,
+      timeoutSeconds: BULK_DELETION_TIMEOUT_SEC,
     }),
     requestDeletionCode: defineCallable(getDependencies, () => import('./requestDeletionCode')),
     deleteAccount: defineCallable(getDependencies, () => import('./deleteAccount')),
-    purgeAccount: onDocumentCreated(
-      { ...PURGE_OPTIONS, document: 'accountDeletions/{ownerId}' },
-      async ({ params }) => {
-        const { purgeAccount } = await import('./purgeAccounts');
-        await purgeAccount(getDependencies(), params.ownerId);
-      },
-    ),
-    resumeAccountDeletions: onSchedule(
-      { ...PURGE_OPTIONS, schedule: 'every 10 minutes' },
-      async () => {
-        const { resumeAccountDeletions } = await import('./purgeAccounts');
-        await resumeAccountDeletions(getDependencies());
-      },
+    purgeAccount: defineCreationTrigger(getDependencies, () => import('./purgeAccount'), {
+      document: 'accountDeletions/{ownerId}',
+      timeoutSeconds: BULK_DELETION_TIMEOUT_SEC,
+    }),
+    resumeAccountDeletions: defineScheduledFunction(
+      getDependencies,
+      () => import('./resumeAccountDeletions'),
+      { schedule: 'every 10 minutes', timeoutSeconds: BULK_DELETION_TIMEOUT_SEC },
     ),
   };
 }

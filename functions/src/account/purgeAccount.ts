@@ -1,14 +1,9 @@
 import { filterCollections } from '@dastak/domain/account/inventory';
-import { HOUR_MS } from '@dastak/domain/durations';
 import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
 import type { Dependencies } from '../dependencies';
 import { releaseOwnerOrders } from '../orders/ownerOrders';
 import { getCollection } from '../platform/firestore';
-import { getDeletionCollection } from './accountDeletions';
 import { deleteDocuments, queryOwnerDocuments, updateDocuments } from './ownerDocuments';
-
-/** An unused custom token can recreate the Auth user for this long, the longest of any late write. */
-export const LATE_WRITE_PERIOD_MS = HOUR_MS;
 
 /** The deletion record is excluded because it must outlive every other document. */
 const DELETED_COLLECTIONS = filterCollections(
@@ -55,7 +50,10 @@ const PURGE_STEPS = [
 ];
 
 /** Removes what a closed account left. Returns false after a failure, which it logs. */
-export async function purgeAccount(dependencies: Dependencies, ownerId: string): Promise<boolean> {
+export default async function purgeAccount(
+  dependencies: Dependencies,
+  ownerId: string,
+): Promise<boolean> {
   try {
     for (const runStep of PURGE_STEPS) await runStep(dependencies, ownerId);
     return true;
@@ -65,18 +63,5 @@ export async function purgeAccount(dependencies: Dependencies, ownerId: string):
       error,
     });
     return false;
-  }
-}
-
-/**
- * Purges every recorded account again, which resumes a failed purge and removes late writes. The
- * record is deleted by the first successful purge that starts after `LATE_WRITE_PERIOD_MS`.
- */
-export async function resumeAccountDeletions(dependencies: Dependencies): Promise<void> {
-  const deletions = await getDeletionCollection(dependencies).orderBy('requestedAt').get();
-  for (const deletion of deletions.docs) {
-    const ageMs = dependencies.clock.now() - deletion.data().requestedAt.toMillis();
-    const isPurged = await purgeAccount(dependencies, deletion.id);
-    if (isPurged && ageMs > LATE_WRITE_PERIOD_MS) await deletion.ref.delete();
   }
 }
