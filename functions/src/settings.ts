@@ -10,6 +10,10 @@ function splitList(list: string): string[] {
   return list.split(',').map((item) => item.trim());
 }
 
+function hasDistinctVersions(keyEntries: string[]): boolean {
+  return new Set(keyEntries.map((entry) => parseInt(entry, 10))).size === keyEntries.length;
+}
+
 const proxyNumberSchema = z.string().transform((input, context) => {
   const result = parseIndianNumber(input);
   if (result.ok) return result.phone;
@@ -25,7 +29,8 @@ const secretsSchema = z.object({
     .transform(splitList)
     .pipe(
       z.array(z.string().regex(/^\d+:[A-Za-z\d+/]{43}=$/, 'expected version:base64 of 32 bytes')),
-    ),
+    )
+    .refine(hasDistinctVersions, 'expected each version once'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   WHATSAPP_ACCESS_TOKEN: textSchema,
   WHATSAPP_APP_SECRET: textSchema,

@@ -27,7 +27,6 @@ export function parseKeyRing({ VAULT_KEYS }: Pick<Settings, 'VAULT_KEYS'>): KeyR
   const keyRing: KeyRing = new Map();
   for (const entry of VAULT_KEYS) {
     const [version, base64 = ''] = entry.split(':');
-    if (keyRing.has(Number(version))) throw new Error(`VAULT_KEYS repeats version=${version}`);
     keyRing.set(Number(version), Buffer.from(base64, 'base64'));
   }
   return keyRing;

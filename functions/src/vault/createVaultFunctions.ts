@@ -1,9 +1,12 @@
-import { FUNCTIONS_REGION } from '@dastak/domain/region';
 import { DOWNLOAD_FUNCTION_NAME, UPLOAD_FUNCTION_NAME } from '@dastak/domain/vault/contracts';
 import type { HttpsOptions } from 'firebase-functions/https';
-import { onSchedule } from 'firebase-functions/scheduler';
 import type { GetDependencies } from '../dependencies';
-import { defineCallable, defineHttpFunction, type FunctionMap } from '../platform/defineFunctions';
+import {
+  defineCallable,
+  defineHttpFunction,
+  defineScheduledFunction,
+  type FunctionMap,
+} from '../platform/defineFunctions';
 
 /** This many transfers of 10 MB fit in `memory`, according to the vault benchmark's peaks. */
 export const TRANSFER_CONCURRENCY = 4;
@@ -28,14 +31,10 @@ export function createVaultFunctions(getDependencies: GetDependencies): Function
     requestVaultCode: defineCallable(getDependencies, () => import('./requestVaultCode')),
     verifyVaultCode: defineCallable(getDependencies, () => import('./verifyVaultCode')),
     deleteVaultDocument: defineCallable(getDependencies, () => import('./deleteVaultDocument')),
-    maintainVault: onSchedule(
-      {
-        region: FUNCTIONS_REGION,
-        schedule: 'every 1 hours',
-        memory: '512MiB',
-        timeoutSeconds: 540,
-      },
-      async () => (await import('./maintainVault')).default(getDependencies()),
-    ),
+    maintainVault: defineScheduledFunction(getDependencies, () => import('./maintainVault'), {
+      schedule: 'every 1 hours',
+      memory: '512MiB',
+      timeoutSeconds: 540,
+    }),
   };
 }

@@ -25,7 +25,8 @@ function commitDocument(
     if (existingDocuments.docs.some(({ id }) => id === file.docId)) return;
     assertDocumentCapacity(existingDocuments.size);
     transaction.create(documents.doc(file.docId), document);
-    transaction.delete(getCleanupReference(dependencies, file));
+    // Without its record, the clean-up has already deleted the chunks, so the commit must fail.
+    transaction.delete(getCleanupReference(dependencies, file), { exists: true });
   });
 }
 

@@ -5,7 +5,7 @@ import { UNLOCK_DURATION_MS } from '@dastak/domain/vault/vaultDocument';
 import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import type { CodeScope } from '../auth/oneTimeCodes';
-import { requireOwner } from '../auth/owners';
+import { createOwnedDocument } from '../auth/owners';
 import type { Dependencies } from '../dependencies';
 import { buildExpiry, getCollection, type Database, type Expiry } from '../platform/firestore';
 import { areSecretsEqual, computeKeyedHash } from '../platform/hashing';
@@ -49,10 +49,12 @@ export async function createUnlock(
     verifiedUntil: Timestamp.fromMillis(verifiedUntil),
     ...buildExpiry(verifiedUntil),
   };
-  await dependencies.firestore.runTransaction(async (transaction) => {
-    await requireOwner(dependencies, transaction, ownerId);
-    transaction.create(getUnlockReference(dependencies, unlockId), unlock);
-  });
+  await createOwnedDocument(
+    dependencies,
+    ownerId,
+    getUnlockReference(dependencies, unlockId),
+    unlock,
+  );
   const signature = computeSignature(dependencies, unlockId, unlock);
   const query = new URLSearchParams({ unlockId, signature }).toString();
   return {

@@ -40,3 +40,10 @@ test.each(['tags.example:443', 'https://tags.example/?lang=hi', 'https://tags.ex
     );
   },
 );
+
+test('a repeated vault key version is refused', () => {
+  const { VAULT_KEYS } = DEVELOPMENT_ENVIRONMENT;
+  expect(() =>
+    parseSettings({ ...DEVELOPMENT_ENVIRONMENT, VAULT_KEYS: `${VAULT_KEYS},${VAULT_KEYS}` }),
+  ).toThrow('VAULT_KEYS is invalid: expected each version once');
+});

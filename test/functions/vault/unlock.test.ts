@@ -9,6 +9,8 @@ import { seedOwner, type SeededOwner } from '../../../dev/demo/seedOwner';
 import { seedVaultDocument } from '../../../dev/demo/seedVaultDocument';
 import { getOwnerReference } from '../../../functions/src/auth/owners';
 import { getCollection } from '../../../functions/src/platform/firestore';
+import { consumeQuota } from '../../../functions/src/platform/rateLimit';
+import { DAILY_SEND_LIMIT } from '../../../functions/src/vault/requestVaultCode';
 import { createTestServer } from '../../support/createTestServer';
 import { fetchSignedUrl, requestVaultCode, unlockDocument } from '../../support/vault';
 
@@ -113,6 +115,13 @@ describe('send limit', () => {
     await requestCodes(3);
 
     expect(await getOutcome(requestVaultCode(server, owner, otherDocId))).toBe('rateLimited');
+  });
+
+  test('no code is sent past the daily limit', async () => {
+    for (let count = 0; count < DAILY_SEND_LIMIT.maxCount; count++)
+      await consumeQuota(dependencies, DAILY_SEND_LIMIT, owner.ownerId);
+
+    expect(await requestCodes(1)).toEqual(['rateLimited']);
   });
 
   test('a code can be requested again after 15 minutes', async () => {

@@ -206,6 +206,20 @@ describe('interruptions', () => {
     expect(await countRecords()).toEqual(EMPTY_VAULT);
   });
 
+  test('an upload that stalls until its chunks are cleaned up creates no document', async () => {
+    const { firestore } = dependencies;
+    const runTransaction = firestore.runTransaction.bind(firestore);
+    jest.spyOn(firestore, 'runTransaction').mockImplementationOnce(async (update) => {
+      server.advanceClock(HOUR_MS);
+      await server.runTrigger('maintainVault');
+      return runTransaction(update);
+    });
+
+    await uploadDocument(server, owner);
+
+    expect(await countRecords()).toEqual(EMPTY_VAULT);
+  });
+
   test('account deletion during an upload leaves no chunks', async () => {
     await getOwnerReference(dependencies, owner.ownerId).delete();
 
