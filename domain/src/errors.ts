@@ -1,4 +1,3 @@
-import type { AccountErrorCode } from './account/errorCodes';
 import type { CallErrorCode } from './calls/errorCodes';
 import type { ShopErrorCode } from './shop/errorCodes';
 import type { StickerErrorCode } from './stickers/errorCodes';
@@ -31,12 +30,7 @@ export type CommonErrorCode =
 
 /** Why an operation or an input was refused. The app has a translation for every code. */
 export type ErrorCode =
-  | CommonErrorCode
-  | AccountErrorCode
-  | CallErrorCode
-  | ShopErrorCode
-  | StickerErrorCode
-  | VaultErrorCode;
+  CommonErrorCode | CallErrorCode | ShopErrorCode | StickerErrorCode | VaultErrorCode;
 
 /** Values that the translation interpolates, such as `retryAfterMinutes`. Never personal data. */
 export type ErrorDetails = Record<string, string | number>;
