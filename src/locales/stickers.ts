@@ -28,7 +28,7 @@ export const stickerTexts = defineTexts({
     printOfflineHint: 'The PDF needs the internet. You can still share the image.',
     sharePdf: 'Print or share PDF',
     shareImage: 'Share as image',
-    sizesTitle: 'The PDF has 3 sizes on one A4 page',
+    sizesTitle: '3 sizes on one A4 page',
     dimensions: '{{width}} × {{height}} mm',
   },
   hi: {
@@ -54,10 +54,10 @@ export const stickerTexts = defineTexts({
     readyToLink: 'यह स्टिकर जोड़ने के लिए तैयार है।',
     link: 'यह स्टिकर जोड़ें',
     linked: 'आपका स्टिकर जुड़ गया।',
-    printOfflineHint: 'PDF के लिए इंटरनेट चाहिए। फ़ोटो अभी भी शेयर कर सकते हैं।',
+    printOfflineHint: 'PDF के लिए इंटरनेट चाहिए। फ़ोटो अब भी शेयर कर सकते हैं।',
     sharePdf: 'PDF प्रिंट या शेयर करें',
     shareImage: 'फ़ोटो शेयर करें',
-    sizesTitle: 'PDF में एक A4 पेज पर 3 साइज़ हैं',
+    sizesTitle: 'एक A4 पेज पर 3 साइज़',
     dimensions: '{{width}} × {{height}} मिमी',
   },
 });

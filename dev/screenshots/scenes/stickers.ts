@@ -50,7 +50,7 @@ async function captureScanning(context: SceneContext): Promise<void> {
 }
 
 export default async function captureStickers(context: SceneContext): Promise<void> {
-  const { t, language, dependencies, capture } = context;
+  const { page, t, language, dependencies, capture } = context;
   await openPreview(context, await seedOwner(dependencies, { language }));
   await waitForText(context, t('tags.emptyTitle'));
   await captureTyping(context);
@@ -59,7 +59,11 @@ export default async function captureStickers(context: SceneContext): Promise<vo
   await clickControl(context, t('stickers.link'));
   await clickControl(context, t('tags.share'));
   await waitForText(context, t('stickers.sharePdf'));
+  await page.getByText(t('stickers.linked')).last().waitFor({ state: 'hidden' });
   await capture('share');
   await setConnected(context, false);
   await capture('share-offline');
+  await setConnected(context, true);
+  await page.getByText(t('stickers.sizesTitle')).evaluate((node) => node.scrollIntoView());
+  await capture('share-sizes');
 }

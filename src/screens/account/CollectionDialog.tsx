@@ -6,11 +6,13 @@ import {
 } from '@dastak/domain/account/privacyTexts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
 import { AppDialog } from '@/components/AppDialog';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { useLanguage } from '@/hooks/useAppContext';
+import { SPACING } from '@/theme/theme';
 
 /** One collection's entry in the inventory. */
 export function CollectionDialog({
@@ -26,7 +28,7 @@ export function CollectionDialog({
   const { reader, retention } = DATA_INVENTORY[name];
   return (
     <AppDialog title={title[language]} body={body[language]} onDismiss={onDismiss}>
-      <Card>
+      <Card style={styles.card}>
         <ListRow
           icon="eye-outline"
           title={t('account.whoCanSee')}
@@ -42,3 +44,5 @@ export function CollectionDialog({
     </AppDialog>
   );
 }
+
+const styles = StyleSheet.create({ card: { marginBottom: SPACING.sm } });

@@ -35,7 +35,7 @@ export function DeleteAccountCodeScreen(): ReactElement {
       phone={owner?.maskedPhone}
       submitButton={{
         variant: 'destructive',
-        icon: 'delete-outline',
+        icon: 'trash-can-outline',
         label: t('account.deleteAccount'),
       }}
     />

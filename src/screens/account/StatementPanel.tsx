@@ -31,11 +31,12 @@ export function StatementPanel({
       <AppText variant="bodyMedium" color="onSurfaceVariant">
         {body}
       </AppText>
-      {children}
+      {children ? <View style={styles.action}>{children}</View> : null}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  action: { marginTop: SPACING.sm },
 });

@@ -119,6 +119,7 @@ function QuestionSection({ grievanceContact }: { grievanceContact?: string }): R
             icon="email-outline"
             title={t('account.grievanceContact')}
             subtitle={grievanceContact}
+            trailing={null}
             onPress={() => composeEmail(grievanceContact)}
           />
         )}

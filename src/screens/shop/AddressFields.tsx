@@ -3,12 +3,13 @@ import type { CheckoutDetails } from '@dastak/domain/shop/contracts';
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { TextInputProps } from 'react-native';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
 import { Card } from '@/components/Card';
 import { FormPhoneField, FormTextField } from '@/components/FormTextField';
 import { ListRow } from '@/components/ListRow';
 import { useLiveList } from '@/hooks/useLiveList';
 import { getLatestOrderSource } from '@/services/firebase/shopRepository';
+import { SPACING } from '@/theme/theme';
 
 export type CheckoutForm = UseFormReturn<CheckoutDetails, unknown, CheckoutDetails>;
 
@@ -51,7 +52,7 @@ export function AddressFields({ form }: { form: CheckoutForm }): ReactElement {
   }
 
   return (
-    <>
+    <View style={styles.fields}>
       <LastAddressOffer form={form} />
       <FormTextField
         control={control}
@@ -94,6 +95,8 @@ export function AddressFields({ form }: { form: CheckoutForm }): ReactElement {
         label={t('shop.phone')}
         hint={t('shop.phoneHint')}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: SPACING.lg } });

@@ -8,7 +8,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ActionButton';
 import { AppDialog } from '@/components/AppDialog';
-import { AppText } from '@/components/AppText';
 import { Section } from '@/components/Card';
 import { FormScreen } from '@/components/FormScreen';
 import type { ScreenProps } from '@/navigation/routes';
@@ -83,10 +82,9 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
       }}
       hasChanges={form.formState.isDirty}
     >
-      <AppText role="heading" variant="titleMedium">
-        {t('shop.addressSection')}
-      </AppText>
-      <AddressFields form={form} />
+      <Section title={t('shop.addressSection')}>
+        <AddressFields form={form} />
+      </Section>
       <Section title={t('shop.paymentSection')}>
         <PaymentMethodField
           method={method}

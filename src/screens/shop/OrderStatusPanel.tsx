@@ -7,7 +7,7 @@ import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { Panel } from '@/components/Card';
 import { InlineNotice } from '@/components/InlineNotice';
-import { ICON_SIZE, TONE_ROLES } from '@/theme/theme';
+import { ICON_SIZE, SPACING, TONE_ROLES } from '@/theme/theme';
 import { getDisplayState, ORDER_STATE_STYLES } from './orderStates';
 
 /** Where the order stands, what happens next, and any refund. */
@@ -22,7 +22,7 @@ export function OrderStatusPanel({ order }: { order: Order }): ReactElement {
       <Panel tone={tone}>
         <View style={styles.title}>
           <AppIcon name={icon} color={color} size={ICON_SIZE.tile} />
-          <AppText role="heading" aria-live="polite" variant="headlineSmall" color={color}>
+          <AppText role="heading" aria-live="polite" variant="titleLarge" color={color}>
             {t(`orders.states.${state}`)}
           </AppText>
         </View>
@@ -53,5 +53,5 @@ export function OrderStatusPanel({ order }: { order: Order }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  title: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

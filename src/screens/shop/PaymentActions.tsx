@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
   actions: { gap: SPACING.sm },
   quietZone: {
     alignSelf: 'center',
+    marginBottom: SPACING.sm,
     padding: SPACING.lg,
     borderRadius: RADIUS.control,
     backgroundColor: 'white',

@@ -71,7 +71,6 @@ function DetailCard({ document }: DocumentProps): ReactElement {
     <Card>
       <DocumentRow document={document} />
       <ListRow
-        icon="paperclip"
         title={useFileDescription(document.contentType, document.sizeBytes)}
         subtitle={t('vault.addedOn', { date: formatDate(document.uploadedAt) })}
       />

@@ -31,15 +31,17 @@ export function FileSourceChoices({ onPick }: { onPick: (file: VaultFile) => voi
   );
   const settingsOpening = useAction(device.links.openAppSettings, { worksOffline: true });
   const settingsAction = { label: t('vault.openSettings'), onPress: settingsOpening.start };
+  const isCameraDenied = hasErrorCode(failure?.error, 'vaultCameraDenied');
 
   if (picking.isBusy) return <LoadingState text={t('vault.preparing')} />;
   return (
     <ScrollContent>
       {failure && (
         <InlineNotice
-          tone="error"
+          tone={isCameraDenied ? 'warning' : 'error'}
+          icon={isCameraDenied ? 'camera-off-outline' : undefined}
           text={failure.text}
-          action={hasErrorCode(failure.error, 'vaultCameraDenied') ? settingsAction : undefined}
+          action={isCameraDenied ? settingsAction : undefined}
         />
       )}
       {SOURCES.map(({ source, icon }) => (
