@@ -20,7 +20,8 @@ export const VARIANTS: Variant[] = [
 
 /**
  * Imitates the phone's 200% text setting, which react-native-web lacks. Text that sets
- * `maxFontSizeMultiplier` (header, tab bar, code boxes, short code) grows by 1.2, and icons not at all.
+ * `maxFontSizeMultiplier` (header, tab bar, code boxes, short code) grows by 1.2, a headline of the app
+ * to 40 px, and icons not at all.
  */
 const ENLARGE_TEXT_SCRIPT = `{
   const elements = [...document.body.querySelectorAll('*')].filter((element) =>
@@ -29,7 +30,8 @@ const ENLARGE_TEXT_SCRIPT = `{
     const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
     if (fontFamily.includes('MaterialDesignIcons') || element.closest('svg')) return '';
     const isCapped = fontFamily === 'monospace' || element.closest('[data-testid=screen-header], [role=tablist], [data-testid=otp-input]');
-    const scale = isCapped ? 1.2 : 2;
+    const maxScale = window.dastakPreview ? 40 / parseFloat(fontSize) : Infinity;
+    const scale = Math.min(isCapped ? 1.2 : 2, maxScale);
     element.dataset.textIndex = index;
     return '[data-text-index="' + index + '"]{font-size:calc(' + fontSize + '*' + scale + ')!important;line-height:calc(' + lineHeight + '*' + scale + ')!important}';
   });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { RADIUS, SPACING, TARGET_SIZE, useAppTheme, type ColorRole } from '@/theme/theme';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
@@ -49,6 +50,7 @@ export function ActionButton({
   style,
 }: ActionButtonProps): ReactElement {
   const { colors } = useAppTheme();
+  const hasLargeText = useHasLargeText();
   const { text, fill, border } = getColors(variant, isDisabled);
   return (
     <PressableArea
@@ -68,7 +70,7 @@ export function ActionButton({
       {isBusy ? (
         <ActivityIndicator color={colors[text]} />
       ) : (
-        icon && <AppIcon name={icon} color={text} />
+        icon && !hasLargeText && <AppIcon name={icon} color={text} />
       )}
       <AppText variant="titleMedium" color={text} isCentered>
         {label}

@@ -6,6 +6,8 @@ import { useAppTheme, type ColorRole, type TextVariant } from '@/theme/theme';
 const DEVANAGARI = /[\u0900-\u097f]/;
 /** Devanagari marks are clipped below this ratio of line height to font size. */
 const MIN_DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
+/** The font scale enlarges a headline only to this size, above which long words break. */
+const MAX_HEADLINE_FONT_SIZE = 40;
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -29,6 +31,9 @@ export function AppText({
   );
   return (
     <Text
+      maxFontSizeMultiplier={
+        variant.startsWith('headline') ? MAX_HEADLINE_FONT_SIZE / fontSize : undefined
+      }
       {...props}
       variant={variant}
       style={[

@@ -14,6 +14,7 @@ import {
 } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useErrorText } from '@/hooks/useErrorText';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
 import { AppText } from './AppText';
 import { useScrollIntoView } from './ScrollContent';
@@ -126,7 +127,9 @@ export function FormTextField<Values extends FieldValues, Output>({
 export function FormPhoneField<Values extends FieldValues, Output>(
   props: FormTextFieldProps<Values, Output>,
 ): ReactElement {
-  return <FormTextField prefix="+91" keyboardType="phone-pad" autoComplete="tel" {...props} />;
+  // Beside the prefix, ten digits of large text are clipped.
+  const prefix = useHasLargeText() ? undefined : '+91';
+  return <FormTextField prefix={prefix} keyboardType="phone-pad" autoComplete="tel" {...props} />;
 }
 
 const styles = StyleSheet.create({

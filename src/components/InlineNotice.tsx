@@ -1,9 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING, TARGET_SIZE, TONE_ROLES, useAppTheme, type Tone } from '@/theme/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import {
+  ICON_SIZE,
+  RADIUS,
+  SPACING,
+  TARGET_SIZE,
+  TONE_ROLES,
+  useAppTheme,
+  type Tone,
+} from '@/theme/theme';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { PressableArea } from './PressableArea';
+
+const ICON_GAP = 12;
 
 const TONE_ICONS: Record<Tone, IconName> = {
   primary: 'information-outline',
@@ -32,19 +43,23 @@ export function InlineNotice({
   isStrip,
 }: InlineNoticeProps): ReactElement {
   const roles = TONE_ROLES[tone];
+  const hasLargeText = useHasLargeText();
+  // Only an untitled strip leaves room for its action beside the text.
+  const isStacked = !isStrip || title !== undefined || hasLargeText;
   return (
     <View
       role="alert"
       aria-live="polite"
       style={[
         styles.notice,
+        !isStacked && styles.line,
         !isStrip && styles.rounded,
         { backgroundColor: useAppTheme().colors[roles.container] },
       ]}
     >
-      <View style={styles.message}>
-        <AppIcon name={icon} color={roles.text} />
-        <View style={styles.texts}>
+      <View style={[styles.message, !isStacked && styles.fill]}>
+        {!hasLargeText && <AppIcon name={icon} color={roles.text} />}
+        <View style={styles.fill}>
           {title !== undefined && (
             <AppText variant="labelLarge" color={roles.text}>
               {title}
@@ -56,7 +71,14 @@ export function InlineNotice({
         </View>
       </View>
       {action && (
-        <PressableArea onPress={action.onPress} style={styles.action}>
+        <PressableArea
+          onPress={action.onPress}
+          style={[
+            styles.action,
+            isStacked && styles.stackedAction,
+            isStacked && !hasLargeText && styles.indented,
+          ]}
+        >
           <AppText variant="labelLarge" color={roles.text} style={styles.actionLabel}>
             {action.label}
           </AppText>
@@ -67,29 +89,14 @@ export function InlineNotice({
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    alignItems: 'center',
-    paddingHorizontal: SPACING.md,
-  },
+  notice: { paddingHorizontal: SPACING.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   rounded: { borderRadius: RADIUS.control },
-  message: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 200,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingVertical: 12,
-  },
-  texts: { flex: 1 },
-  action: {
-    minHeight: TARGET_SIZE.control,
-    maxWidth: '100%',
-    justifyContent: 'center',
-    paddingLeft: SPACING.md,
-  },
+  message: { flexDirection: 'row', gap: ICON_GAP, paddingVertical: 12 },
+  fill: { flex: 1 },
+  action: { minHeight: TARGET_SIZE.control, justifyContent: 'center' },
+  // The target overlaps the message's padding, which keeps its label close to the text.
+  stackedAction: { marginTop: -20 },
+  indented: { paddingLeft: ICON_SIZE.row + ICON_GAP },
   actionLabel: { textDecorationLine: 'underline' },
 });

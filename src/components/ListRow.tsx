@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
 import { AppIcon, IconTile, type IconName } from './AppIcon';
 import { AppText } from './AppText';
@@ -29,15 +30,19 @@ function RowContent({
   isDisabled,
   children,
 }: RowContentProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <>
-      {icon && <AppIcon name={icon} color={isDisabled ? 'hint' : 'primary'} />}
-      {tileIcon && <IconTile name={tileIcon} tone={isDisabled ? 'neutral' : 'primary'} />}
+      {icon && !hasLargeText && <AppIcon name={icon} color={isDisabled ? 'hint' : 'primary'} />}
+      {tileIcon && !hasLargeText && (
+        <IconTile name={tileIcon} tone={isDisabled ? 'neutral' : 'primary'} />
+      )}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <AppText
             variant={tileIcon ? 'titleLarge' : 'bodyLarge'}
             color={isDisabled ? 'hint' : 'onSurface'}
+            style={styles.title}
           >
             {title}
           </AppText>
@@ -160,9 +165,10 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: 12,
   },
   texts: { flex: 1, gap: 2 },
+  title: { maxWidth: '100%' },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -32,7 +32,17 @@ export function ScreenBody({ footer, hasTabBar, isForm, children }: ScreenBodyPr
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>{children}</View>
         <SessionNotice />
-        {footer ? <View style={[styles.footer, isForm && styles.formFooter]}>{footer}</View> : null}
+        {footer ? (
+          <View
+            style={[
+              styles.footer,
+              isForm && styles.formFooter,
+              { borderColor: colors.outlineVariant },
+            ]}
+          >
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -71,6 +81,6 @@ export function ScreenFrame({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  footer: { padding: SPACING.md, paddingTop: SPACING.sm, gap: SPACING.sm },
+  footer: { borderTopWidth: 1, padding: SPACING.md, paddingTop: 12, gap: SPACING.sm },
   formFooter: { paddingHorizontal: SPACING.lg },
 });

@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
     minHeight: TARGET_SIZE.choice,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: 12,
     padding: SPACING.md,
     borderRadius: RADIUS.card,
   },

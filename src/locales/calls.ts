@@ -23,10 +23,10 @@ export const callTexts = defineTexts({
     blockedList: 'Blocked',
     blockedTitle: 'Blocked callers',
     blockedIntro:
-      'These callers hear that you are busy, on all your tags. They are not told about the block.',
+      'On all your tags, these callers hear that you are busy. We never tell them they are blocked.',
     firstCall: 'First call: {{day}}',
     blockedEmptyTitle: 'Nobody is blocked',
-    blockedEmptyBody: 'Tap Block beside a call to stop that number on all your tags.',
+    blockedEmptyBody: 'Tap “Block” beside a call to stop that number on all your tags.',
   },
   hi: {
     emptyTitle: 'अभी कोई कॉल नहीं',
@@ -47,12 +47,12 @@ export const callTexts = defineTexts({
     callerBlocked: '{{caller}} आपके सभी टैग पर ब्लॉक है।',
     callerUnblocked: '{{caller}} से अब फिर कॉल आ सकती है।',
     blockedList: 'ब्लॉक लिस्ट',
-    blockedTitle: 'ब्लॉक किए नंबर',
+    blockedTitle: 'ब्लॉक लिस्ट',
     blockedIntro:
       'आपके किसी भी टैग पर कॉल करने पर इन्हें सुनाई देगा कि आप व्यस्त हैं। इन्हें ब्लॉक के बारे में नहीं बताया जाता।',
     firstCall: 'पहली कॉल: {{day}}',
     blockedEmptyTitle: 'कोई नंबर ब्लॉक नहीं है',
-    blockedEmptyBody: 'किसी नंबर को अपने सभी टैग पर रोकने के लिए उसकी कॉल के आगे ब्लॉक दबाएँ।',
+    blockedEmptyBody: 'किसी नंबर को अपने सभी टैग पर रोकने के लिए उसकी कॉल के आगे “ब्लॉक” दबाएँ।',
   },
 });
 

@@ -72,7 +72,7 @@ describe('Emergency contacts', () => {
   test('a new contact appears in the list', async () => {
     await openContacts();
     await submitContact('091234 56780');
-    await screen.findByText('Asha is added. We sent them a text.');
+    await screen.findByText('Asha added. We sent them a text.');
     expect(await screen.findByText('+91 91234 56780')).toBeOnTheScreen();
   });
 

@@ -3,7 +3,7 @@ import { seedOwner, seedTag } from '../../demo/seedOwner';
 import { clickControl, openPreview, setConnected, waitForText, type SceneContext } from '../scene';
 
 export default async function captureCalls(context: SceneContext): Promise<void> {
-  const { t, language, dependencies, capture } = context;
+  const { page, t, language, dependencies, capture } = context;
   const owner = await seedOwner(dependencies, { language });
   await openPreview(context, owner);
   await clickControl(context, t('common.tabs.Calls'), 'tab');
@@ -31,7 +31,8 @@ export default async function captureCalls(context: SceneContext): Promise<void>
   await clickControl(context, t('calls.blockedList'));
   await waitForText(context, t('calls.blockedIntro'));
   await capture('blocked');
-  await clickControl(context, t('common.back'));
+  // In Hindi, the name of the notice's Undo button contains the name of the back button.
+  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
 
   await setConnected(context, false);
   await capture('offline');

@@ -34,6 +34,8 @@ export default async function captureTags(context: SceneContext): Promise<void> 
   await capture('detail');
   await clickControl(context, t('tags.suspend'));
   await waitForText(context, t('tags.reactivate'));
+  await capture('detail-end');
+  await page.getByText(t('tags.suspendedNotice')).scrollIntoViewIfNeeded();
   await capture('detail-suspended');
   await clickControl(context, t('common.delete'));
   await capture('delete-dialog');

@@ -11,6 +11,7 @@ import { StatusChip } from '@/components/StatusChip';
 import { useAction } from '@/hooks/useAction';
 import { useIsOffline, useLanguage, useOwnerScope } from '@/hooks/useAppContext';
 import { useDateFormats } from '@/hooks/useDateFormats';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { WithId } from '@/services/dependencies';
 import { markAlertRead } from '@/services/firebase/alertRepository';
 import { SPACING, useAppTheme } from '@/theme/theme';
@@ -23,6 +24,7 @@ function AlertSummary({ alert }: { alert: WithId<ScanEvent> }): ReactElement {
   const { t } = useTranslation();
   const scope = useOwnerScope();
   const language = useLanguage();
+  const hasLargeText = useHasLargeText();
   const time = useDateFormats().formatTime(alert.at);
   const markingRead = useAction(() => markAlertRead(scope, alert.id));
   const message = getMessageText(alert, language);
@@ -33,13 +35,13 @@ function AlertSummary({ alert }: { alert: WithId<ScanEvent> }): ReactElement {
 
   const content = (
     <>
-      <IconTile name={CATEGORY_ICONS[alert.tagCategory]} />
+      {!hasLargeText && <IconTile name={CATEGORY_ICONS[alert.tagCategory]} />}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <AppText
             variant={alert.read ? 'bodyLarge' : 'titleMedium'}
             color={alert.read ? 'onSurfaceVariant' : 'onSurface'}
-            style={styles.title}
+            style={[styles.title, hasLargeText && styles.fullWidthTitle]}
           >
             {alert.tagLabel}
           </AppText>
@@ -121,7 +123,7 @@ export function AlertRow({ alert, onReply }: AlertRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
+  summary: { flexDirection: 'row', gap: 12, padding: SPACING.md },
   texts: { flex: 1 },
   titleLine: {
     flexDirection: 'row',
@@ -131,6 +133,7 @@ const styles = StyleSheet.create({
   },
   // A long label wraps beside the time; with large text, the time moves below it.
   title: { flexGrow: 1, flexBasis: 136 },
+  fullWidthTitle: { flexBasis: '100%' },
   message: { fontWeight: '500' },
   reply: { marginTop: SPACING.xs },
   actions: {

@@ -23,13 +23,17 @@ import type { ScreenProps } from '@/navigation/routes';
 import { callFunction } from '@/services/firebase/callFunction';
 import { ICON_SIZE, SPACING, useAppTheme } from '@/theme/theme';
 
+/** Its text grows as little as a header's, which keeps the phone field on the first screen. */
 function SignInHero(): ReactElement {
   const { t } = useTranslation();
   const store = useSessionStore();
   const otherLanguage = getOtherLanguage(useLanguage());
   return (
-    <View style={[styles.hero, { backgroundColor: useAppTheme().colors.header }]}>
-      <View testID="screen-header" style={styles.brandLine}>
+    <View
+      testID="screen-header"
+      style={[styles.hero, { backgroundColor: useAppTheme().colors.header }]}
+    >
+      <View style={styles.brandLine}>
         <BrandMark size={52} />
         <AppText
           variant="headlineSmall"
@@ -44,10 +48,17 @@ function SignInHero(): ReactElement {
           onPress={() => store.setState({ language: otherLanguage })}
         />
       </View>
-      <AppText role="heading" variant="headlineLarge" color="onHeader">
+      <AppText
+        role="heading"
+        variant="headlineLarge"
+        color="onHeader"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {t('auth.headline')}
       </AppText>
-      <AppText color="onHeader">{t('auth.tagline')}</AppText>
+      <AppText color="onHeader" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {t('auth.tagline')}
+      </AppText>
     </View>
   );
 }

@@ -11,6 +11,7 @@ import { Card } from '@/components/Card';
 import { PressableArea } from '@/components/PressableArea';
 import { useIsOffline } from '@/hooks/useAppContext';
 import { useHaptics } from '@/hooks/useHaptics';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { WithId } from '@/services/dependencies';
 import { RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
 
@@ -31,6 +32,7 @@ function CardAction({
   isDisabled,
   onPress,
 }: CardActionProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const color = isDisabled ? 'outline' : 'primary';
   return (
     <PressableArea
@@ -39,8 +41,8 @@ function CardAction({
       onPress={onPress}
       style={styles.action}
     >
-      <AppIcon name={icon} color={color} />
-      <AppText variant={isDisabled ? 'bodyMedium' : 'labelLarge'} color={color}>
+      {!hasLargeText && <AppIcon name={icon} color={color} />}
+      <AppText variant="labelLarge" color={color}>
         {label}
       </AppText>
     </PressableArea>

@@ -69,8 +69,8 @@ export function ContactList({ contacts }: { contacts: WithId<EmergencyContact>[]
       onReorder={move.start}
       panGesture={panGesture}
       ListHeaderComponent={
-        <Panel tone="primary" style={styles.introduction}>
-          <AppText variant="bodyMedium">
+        <Panel style={styles.introduction}>
+          <AppText variant="bodyMedium" color="onSurfaceVariant">
             {t('contacts.ringOrder', {
               ownerRingSec: OWNER_RING_SEC,
               contactRingSec: CONTACT_RING_SEC,
