@@ -1,7 +1,7 @@
-/** Runs a script's main function. A failure prints one line and sets a non-zero exit code. */
+/** Runs a script's main function. A failure prints one line and ends the process. */
 export function runCommand(main: () => Promise<void>): void {
   main().catch((error: unknown) => {
     console.error(error instanceof Error ? error.message : error);
-    process.exitCode = 1;
+    process.exit(1);
   });
 }
