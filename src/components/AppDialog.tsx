@@ -106,6 +106,7 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
     <ConfirmDialog
       title={t('common.discardTitle')}
       body={t('common.discardBody')}
+      cancelLabel={t('common.keepEditing')}
       confirmLabel={t('common.discard')}
       onConfirm={() => {
         setPendingAction(null);

@@ -142,7 +142,7 @@ export function RadioRow({
   const radio = (
     <AppIcon
       name={isChecked ? 'radiobox-marked' : 'radiobox-blank'}
-      color={isChecked ? 'primary' : 'outline'}
+      color={isChecked && !props.isDisabled ? 'primary' : 'outline'}
       size={28}
     />
   );
