@@ -79,7 +79,7 @@ export const shopTexts = defineTexts({
     methods: { online: 'ऑनलाइन पेमेंट', cod: 'कैश ऑन डिलीवरी' },
     methodHints: { online: 'किसी भी UPI ऐप से', cod: 'पार्सल मिलने पर पैसे दें' },
     summarySection: 'आपका ऑर्डर',
-    submit: { online: '{{amount}} का पेमेंट करें', cod: 'ऑर्डर करें · {{amount}}' },
+    submit: { online: '{{amount}} चुकाएँ', cod: 'ऑर्डर करें · {{amount}}' },
     placed: 'ऑर्डर हो गया',
     priceChangedTitle: 'कीमत बदल गई है',
     priceChangedBody: 'कुल रकम पहले {{oldAmount}} थी, अब {{newAmount}} है। कोई पैसा नहीं कटा है।',

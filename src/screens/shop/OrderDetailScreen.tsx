@@ -48,8 +48,8 @@ function TrackingNumberCard({ trackingNo }: { trackingNo: string }): ReactElemen
         onPress={copyTrackingNumber}
       >
         <ListRow
-          title={trackingNo}
-          subtitle={t('orders.trackingNumber')}
+          title={t('orders.trackingNumber')}
+          subtitle={trackingNo}
           trailing={<AppIcon name="content-copy" />}
         />
       </PressableArea>

@@ -14,6 +14,7 @@ import { EmptyState } from '@/components/ScreenStates';
 import { StatusChip } from '@/components/StatusChip';
 import { useLanguage } from '@/hooks/useAppContext';
 import { useDateFormats } from '@/hooks/useDateFormats';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLiveList } from '@/hooks/useLiveList';
 import type { ScreenProps } from '@/navigation/routes';
 import type { WithId } from '@/services/dependencies';
@@ -28,6 +29,7 @@ function OrderCard({ order }: { order: WithId<Order> }): ReactElement {
   const navigation = useNavigation();
   const language = useLanguage();
   const { formatDay } = useDateFormats();
+  const hasLargeText = useHasLargeText();
   const state = getDisplayState(order);
   const [firstItem, ...otherItems] = order.items;
   const name = firstItem?.name[language];
@@ -37,7 +39,9 @@ function OrderCard({ order }: { order: WithId<Order> }): ReactElement {
         onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
         style={styles.card}
       >
-        {firstItem && <ProductPicture name={firstItem.picture} size={THUMBNAIL_SIZE} />}
+        {firstItem && !hasLargeText && (
+          <ProductPicture name={firstItem.picture} size={THUMBNAIL_SIZE} />
+        )}
         <View style={styles.texts}>
           <AppText variant="titleLarge">
             {otherItems.length === 0

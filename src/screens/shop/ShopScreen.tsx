@@ -91,5 +91,5 @@ export function ShopScreen({ navigation }: ScreenProps<'Shop'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  footer: { borderTopWidth: 1, padding: SPACING.md, paddingTop: SPACING.sm, gap: SPACING.sm },
+  footer: { borderTopWidth: 1, padding: SPACING.md, paddingTop: 12, gap: SPACING.sm },
 });
