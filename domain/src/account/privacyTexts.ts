@@ -79,7 +79,7 @@ export const COLLECTION_TEXTS: Record<CollectionName, Statement> = {
     title: { en: 'Scans and messages', hi: 'स्कैन और संदेश' },
     body: {
       en: 'The time and message of each scan, to alert you. A location is kept only if the finder shared it, and only to about 1 km.',
-      hi: 'हर स्कैन का समय और संदेश, ताकि आपको अलर्ट मिले। जगह तभी रखी जाती है जब स्कैन करने वाला खुद भेजे, वह भी करीब 1 किमी के अंदाज़े से।',
+      hi: 'हर स्कैन का समय और संदेश, ताकि आपको अलर्ट मिले। लोकेशन तभी रखी जाती है जब स्कैन करने वाला खुद भेजे, वह भी करीब 1 किमी के अंदाज़े से।',
     },
   },
   callRecords: {

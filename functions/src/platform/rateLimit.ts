@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { MINUTE_MS } from '@dastak/domain/durations';
 import { DomainError } from '@dastak/domain/errors';
 import {
@@ -56,9 +57,19 @@ export function findFreeSlot(
   return freeSlot;
 }
 
+/** Far below the limit almost every slot is free, so one random slot is tried before all are read. */
+async function readFreeSlot(
+  dependencies: Dependencies,
+  references: DocumentReference<Expiry>[],
+): Promise<DocumentSnapshot<Expiry>> {
+  const randomSlot = await references[randomInt(references.length)]?.get();
+  if (randomSlot && getSlotExpiryMs(randomSlot) <= dependencies.clock.now()) return randomSlot;
+  return findFreeSlot(await readDocuments(dependencies, ...references), dependencies.clock.now());
+}
+
 /**
- * An exact sliding window, for small limits: it reads `maxCount` documents. Each use occupies one
- * slot document through a write precondition, so concurrent requests never wait for a lock.
+ * An exact sliding window, for small limits: near the limit it reads `maxCount` documents. Each use
+ * occupies one slot through a write precondition, so concurrent requests never wait for a lock.
  * Returns the slot, whose deletion gives the use back. Throws `rateLimited` when none is free.
  */
 export async function acquireSlot(
@@ -70,10 +81,12 @@ export async function acquireSlot(
   const references = getSlotReferences(dependencies, limit, ...subject);
   // A failed write means that a concurrent request occupied the slot, so the free slots run out.
   for (;;) {
-    const slots = await readDocuments(dependencies, ...references);
-    const nowMs = clock.now();
-    const slot = findFreeSlot(slots, nowMs);
-    const batch = writeIfUnchanged(firestore.batch(), slot, buildExpiry(nowMs + limit.windowMs));
+    const slot = await readFreeSlot(dependencies, references);
+    const batch = writeIfUnchanged(
+      firestore.batch(),
+      slot,
+      buildExpiry(clock.now() + limit.windowMs),
+    );
     if (await tryWrite(batch.commit())) return slot.ref;
   }
 }
