@@ -80,7 +80,7 @@ describe('Emergency contacts', () => {
     await openContacts();
     await setFault('sms', 'permanentFailure');
     await submitContact('91234 56780');
-    expect(await screen.findByText(/our text did not go/)).toBeOnTheScreen();
+    expect(await screen.findByText(/we could not text them/)).toBeOnTheScreen();
   });
 
   test('the number of the owner is refused with the reason, and the form keeps its values', async () => {
