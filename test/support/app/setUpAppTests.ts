@@ -1,3 +1,4 @@
+import { Agent } from 'node:http';
 import { configure } from '@testing-library/react-native';
 import { requestConsole } from '../../../dev/console/consoleClient';
 
@@ -8,6 +9,8 @@ jest.mock(
 
 // Firestore's React Native build uses XMLHttpRequest. xhr2 rejects an empty string as a body.
 const NodeXMLHttpRequest = jest.requireActual('xhr2');
+// The emulator sometimes resets a reused connection, and Firestore then delays a write by 5 s or more.
+NodeXMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 globalThis.XMLHttpRequest = class extends NodeXMLHttpRequest {
   send(body: unknown) {
     super.send(body || undefined);
