@@ -5,7 +5,7 @@ const TRANSFORMED_APP_PACKAGES =
   '@?react-native[^/]*|@react-navigation|firebase|@firebase|uuid|p-timeout';
 
 module.exports = {
-  // Screen tests share the dev console's clock and faults, so test files run one at a time.
+  // Screen tests share the dev console's clock and faults, so a project's files run one at a time.
   maxWorkers: 1,
   testTimeout: 60_000,
   projects: [

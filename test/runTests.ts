@@ -11,10 +11,20 @@ const testPaths = jestArguments.filter((argument) => argument.startsWith('test/'
 const hasFunctionsEmulator =
   testPaths.length === 0 || !testPaths.every((path) => IN_PROCESS_TEST_PATH.test(path));
 
-async function runJest(): Promise<void> {
-  const jest = spawn('npx', ['jest', '--forceExit', ...jestArguments], { stdio: 'inherit' });
+async function runJest(parameters: string[]): Promise<boolean> {
+  const jest = spawn('npx', ['jest', '--forceExit', ...parameters], { stdio: 'inherit' });
   const [exitCode] = await once(jest, 'exit');
-  if (exitCode !== 0) throw new Error(`Jest failed with exitCode=${exitCode}`);
+  return exitCode === 0;
 }
 
-runCommand(() => runWithStack(runJest, { hasFunctionsEmulator }));
+/** A full run starts both Jest projects at once: only `app` changes the console's clock and faults. */
+async function runTests(): Promise<void> {
+  const runs =
+    jestArguments.length > 0
+      ? [jestArguments]
+      : [['--selectProjects=node'], ['--selectProjects=app']];
+  const results = await Promise.all(runs.map(runJest));
+  if (results.includes(false)) throw new Error('Jest reported a failure');
+}
+
+runCommand(() => runWithStack(runTests, { hasFunctionsEmulator }));
