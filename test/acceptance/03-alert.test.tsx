@@ -1,18 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { FUNCTIONS_URL } from '../../dev/addresses';
-import { openAlerts, seedOwnerWithTag, waitForOwnerFields } from '../screens/alerts/alertSupport';
+import { openAlerts, seedOwnerWithTag, waitForOwnerFields } from '../support/app/alerts';
+import { createFinder } from '../support/app/finder';
 import { press } from '../support/app/renderApp';
-import { getMessagesTo, requireInNode, setFault } from '../support/app/server';
-import type * as FinderModule from '../support/finderClient';
-
-const { createFinderClient } = requireInNode<typeof FinderModule>('test/support/finderClient.ts');
+import { getMessagesTo, setFault } from '../support/app/server';
 
 /** The owner has Alerts open while a finder sends "Lights on" with a location. */
 async function sendLightsOn() {
   const { owner, tag } = await seedOwnerWithTag({ whatsappOptIn: true });
   const { device } = await openAlerts(owner);
   await waitForOwnerFields(owner, { pushToken: device.pushToken });
-  const finder = createFinderClient(FUNCTIONS_URL);
+  const finder = createFinder();
   const confirmationPage = await finder.sendMessage(tag.code, {
     message: 'Lights on',
     lat: 12.971599,

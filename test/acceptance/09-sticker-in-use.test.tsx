@@ -1,9 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import type * as StickerSeedModule from '../../dev/demo/seedSticker';
 import { closeApps, enterText, press, renderApp } from '../support/app/renderApp';
-import { dependencies, requireInNode, seed } from '../support/app/server';
-
-const { seedSticker } = requireInNode<typeof StickerSeedModule>('dev/demo/seedSticker.ts');
+import { dependencies, seed, seedSticker } from '../support/app/server';
 
 async function submitCodeAsNewOwner(tagCode: string) {
   await renderApp({ owner: await seed.seedOwner(dependencies) });

@@ -1,10 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { FUNCTIONS_URL } from '../../dev/addresses';
+import { createFinder } from '../support/app/finder';
 import { openTab, press, renderApp } from '../support/app/renderApp';
-import { dependencies, requireInNode, seed } from '../support/app/server';
-import type * as FinderModule from '../support/finderClient';
-
-const { createFinderClient } = requireInNode<typeof FinderModule>('test/support/finderClient.ts');
+import { dependencies, seed } from '../support/app/server';
 
 async function switchToHindi() {
   const owner = await seed.seedOwner(dependencies);
@@ -31,7 +28,7 @@ test('check 12: switching to Hindi translates every tab label', async () => {
 
 test("check 12: switching to Hindi translates this owner's scan page", async () => {
   const tag = await switchToHindi();
-  const finder = createFinderClient(FUNCTIONS_URL);
+  const finder = createFinder();
   await waitFor(
     async () => expect((await finder.openScanPage(tag.code)).text).toContain('कृपया गाड़ी हटाइए'),
     { interval: 500 },

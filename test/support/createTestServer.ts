@@ -15,6 +15,7 @@ import { DEVELOPMENT_SETTINGS } from '../../dev/settings';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createLogger, type LogEntry } from '../../functions/src/platform/logger';
 import { generateClientAddress } from './clientAddress';
+import { findLatestCode } from './oneTimeCodes';
 
 /** The Auth emulator's ID tokens are unsigned. */
 function encodeIdToken(projectId: string, ownerId: string) {
@@ -109,15 +110,18 @@ export function createTestServer() {
     clockOffsetMs += durationMs;
   }
 
+  /** Advances to the start of a fixed window, so that the test's requests cannot span two. */
+  function advanceToNextWindow(windowMs: number) {
+    advanceClock(windowMs - (dependencies.clock.now() % windowMs));
+  }
+
   function getMessagesTo(recipient: string) {
     return services.messages.filter(({ to }) => to === recipient);
   }
 
   /** The one-time code in the latest SMS to `phone`. */
   function getLatestCode(phone: string) {
-    return getMessagesTo(phone)
-      .flatMap(({ text }) => /\b\d{6}\b/.exec(text) ?? [])
-      .at(-1)!;
+    return findLatestCode(getMessagesTo(phone));
   }
 
   return {
@@ -131,6 +135,7 @@ export function createTestServer() {
     call,
     runTrigger,
     advanceClock,
+    advanceToNextWindow,
     getMessagesTo,
     getLatestCode,
   };

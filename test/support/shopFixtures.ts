@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { cancelOrderContract } from '@dastak/domain/shop/contracts';
 import type { OrderStatus, PaymentMethod } from '@dastak/domain/shop/order';
 import { claimStickerContract } from '@dastak/domain/stickers/contracts';
 import { seedOwner, type SeededOwner } from '../../dev/demo/seedOwner';
@@ -23,6 +24,13 @@ export function createShopFixtures(server: TestServer) {
     return { owner, order, orderId: order.id };
   }
 
+  /** A paid order that its owner has cancelled. */
+  async function seedOrderWithRefundDue() {
+    const { owner, orderId } = await seedOrderWithStatus('paid');
+    await server.call(cancelOrderContract, { orderId }, { owner });
+    return { owner, orderId };
+  }
+
   async function readOrder(orderId: string) {
     return (await getOrderCollection(dependencies).doc(orderId).get()).data();
   }
@@ -37,5 +45,5 @@ export function createShopFixtures(server: TestServer) {
     return server.call(claimStickerContract, input, { owner });
   }
 
-  return { seedOrderWithStatus, readOrder, readShippedCode, claimSticker };
+  return { seedOrderWithStatus, seedOrderWithRefundDue, readOrder, readShippedCode, claimSticker };
 }

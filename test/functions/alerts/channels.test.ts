@@ -10,6 +10,8 @@ const server = createTestServer();
 const WHATSAPP_FIRST = { pushEnabled: false };
 const SMS_ONLY = { pushEnabled: false, whatsappOptIn: false };
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('choice of channel', () => {
   test.each([
     ['every channel is on', {}, ['push']],
@@ -25,9 +27,8 @@ describe('choice of channel', () => {
 
   test('without a push sender, as in production, a message goes by WhatsApp', async () => {
     const client = await createAlertClient(server);
-    const replacement = jest.replaceProperty(server.dependencies, 'pushSender', undefined);
+    jest.replaceProperty(server.dependencies, 'pushSender', undefined);
     await client.deliverMessage();
-    replacement.restore();
     expect(client.getSentChannels()).toEqual(['whatsapp']);
   });
 
@@ -175,8 +176,7 @@ describe('repeated and late triggers', () => {
 
 describe('limits', () => {
   test('past 30 messages an hour on a tag, the rest share one alert', async () => {
-    // Starts a merge window, so that the messages cannot span two.
-    server.advanceClock(HOUR_MS - (server.dependencies.clock.now() % HOUR_MS));
+    server.advanceToNextWindow(HOUR_MS);
     const client = await createAlertClient(server);
     for (let index = 0; index < 33; index++) await client.deliverMessage(`Message ${index}`);
     expect(client.getSentTexts()).toHaveLength(30);

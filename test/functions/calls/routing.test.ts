@@ -10,7 +10,7 @@ import { getTagCollection } from '../../../functions/src/tags/tags';
 import { createCallHelpers } from '../../support/callHelpers';
 import { createTestServer } from '../../support/createTestServer';
 
-const { dependencies, advanceClock } = createTestServer();
+const { dependencies, advanceClock, advanceToNextWindow } = createTestServer();
 const { openSession, seedSession, dialNumber, createManualCall, listCallRecords, setBlocked } =
   createCallHelpers(dependencies);
 
@@ -110,6 +110,7 @@ describe('admission', () => {
   });
 
   test('a call past the daily limit of the owner hears serviceUnavailable', async () => {
+    advanceToNextWindow(DAILY_CALL_LIMIT.windowMs);
     const { owner, numbers } = await seedSession();
     for (let count = 0; count < DAILY_CALL_LIMIT.maxCount; count++)
       await consumeQuota(dependencies, DAILY_CALL_LIMIT, owner.ownerId);

@@ -12,6 +12,7 @@ import { getCollection } from '../../../functions/src/platform/firestore';
 import { consumeQuota } from '../../../functions/src/platform/rateLimit';
 import { DAILY_SEND_LIMIT } from '../../../functions/src/vault/requestVaultCode';
 import { createTestServer } from '../../support/createTestServer';
+import { getIncorrectCode } from '../../support/oneTimeCodes';
 import { fetchSignedUrl, requestVaultCode, unlockDocument } from '../../support/vault';
 
 const server = createTestServer();
@@ -37,7 +38,7 @@ function submitCode(code: string, targetDocId = docId) {
 }
 
 function submitWrongCodes(correctCode: string, guessCount: number) {
-  const wrongCode = correctCode === '000000' ? '000001' : '000000';
+  const wrongCode = getIncorrectCode(correctCode);
   return Promise.all(Array.from({ length: guessCount }, () => submitCode(wrongCode)));
 }
 
@@ -118,6 +119,7 @@ describe('send limit', () => {
   });
 
   test('no code is sent past the daily limit', async () => {
+    server.advanceToNextWindow(DAILY_SEND_LIMIT.windowMs);
     for (let count = 0; count < DAILY_SEND_LIMIT.maxCount; count++)
       await consumeQuota(dependencies, DAILY_SEND_LIMIT, owner.ownerId);
 

@@ -5,7 +5,7 @@ import type { NotificationPermissionStatus } from '@/services/device/notificatio
 import { createFakeDevice } from '../../fakes/device/createFakeDevice';
 import { closeApps, enterText, openTab, press, renderApp } from '../../support/app/renderApp';
 import { dependencies, getLatestCode, seed } from '../../support/app/server';
-import { openAlerts, seedOwnerWithTag, waitForOwnerFields } from './alertSupport';
+import { openAlerts, seedOwnerWithTag, waitForOwnerFields } from '../../support/app/alerts';
 
 function createDeviceWithPermission(status: NotificationPermissionStatus) {
   const device = createFakeDevice();

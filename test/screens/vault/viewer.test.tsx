@@ -3,7 +3,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { FAKE_PDF_PASSWORD } from '../../fakes/device/fakeVaultViews';
 import { closeApps, enterText, press, renderApp } from '../../support/app/renderApp';
 import { getMessagesTo } from '../../support/app/server';
-import { enterLatestCode, renderDocumentDetail } from '../../support/app/vault';
+import { enterLatestCode } from '../../support/app/signIn';
+import { renderDocumentDetail } from '../../support/app/vault';
 
 const PDF = Buffer.from('%PDF-1.7\n%%EOF\n');
 const PAGE_CAPTION = 'Page 1 of 1';

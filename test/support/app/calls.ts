@@ -1,8 +1,7 @@
-import { FUNCTIONS_URL } from '../../../dev/addresses';
 import { requestConsole } from '../../../dev/console/consoleClient';
 import type * as CallSeedModule from '../../../dev/demo/seedCallDemo';
 import type { CallScript, SimulatedCall } from '../../../dev/fakes/simulateCall';
-import type * as FinderModule from '../finderClient';
+import { createFinder } from './finder';
 import { requireInNode } from './server';
 
 export const { seedCall, seedContact } = requireInNode<typeof CallSeedModule>(
@@ -11,8 +10,7 @@ export const { seedCall, seedContact } = requireInNode<typeof CallSeedModule>(
 
 /** Asks for a proxy number on the finder's page of the tag. */
 export function requestProxyNumber(tagCode: string, phone: string) {
-  const { createFinderClient } = requireInNode<typeof FinderModule>('test/support/finderClient.ts');
-  return createFinderClient(FUNCTIONS_URL).requestProxyNumber(tagCode, phone);
+  return createFinder().requestProxyNumber(tagCode, phone);
 }
 
 /** Plays a whole call through the dev console. */

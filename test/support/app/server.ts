@@ -1,6 +1,8 @@
 import { requestConsole } from '../../../dev/console/consoleClient';
 import type * as SeedModule from '../../../dev/demo/seedOwner';
+import type * as StickerSeedModule from '../../../dev/demo/seedSticker';
 import type { Fault, GatewayName, SentMessage } from '../../../dev/fakes/fakeServices';
+import { findLatestCode } from '../oneTimeCodes';
 import type * as DependencyModule from './nodeDependencies';
 
 /** Loads a module, by its path from the project root, outside Jest's React Native sandbox. */
@@ -13,6 +15,7 @@ export const { dependencies } = requireInNode<typeof DependencyModule>(
   'test/support/app/nodeDependencies.ts',
 );
 export const seed = requireInNode<typeof SeedModule>('dev/demo/seedOwner.ts');
+export const { seedSticker } = requireInNode<typeof StickerSeedModule>('dev/demo/seedSticker.ts');
 
 export async function getMessagesTo(recipient: string) {
   return (await requestConsole<SentMessage[]>('GET', 'messages')).filter(
@@ -22,7 +25,7 @@ export async function getMessagesTo(recipient: string) {
 
 /** The one-time code in the latest SMS to `phone`. */
 export async function getLatestCode(phone: string) {
-  return (await getMessagesTo(phone)).flatMap(({ text }) => /\b\d{6}\b/.exec(text) ?? []).at(-1)!;
+  return findLatestCode(await getMessagesTo(phone));
 }
 
 export function setFault(gatewayName: GatewayName, fault: Fault) {

@@ -1,8 +1,8 @@
+import type { SeededOwner } from '../../../dev/demo/seedOwner';
 import type * as ShopSeedModule from '../../../dev/demo/seedShopDemo';
 import type { FakeDevice } from '../../fakes/device/createFakeDevice';
 import { enterText, openTab, press, renderApp } from './renderApp';
 import { dependencies, requireInNode, seed } from './server';
-import type { SeededOwner } from '../../../dev/demo/seedOwner';
 
 export const shopSeed = requireInNode<typeof ShopSeedModule>('dev/demo/seedShopDemo.ts');
 

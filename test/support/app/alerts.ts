@@ -2,8 +2,8 @@ import type { OwnerChanges } from '@dastak/domain/owner';
 import { waitFor } from '@testing-library/react-native';
 import type { SeededOwner } from '../../../dev/demo/seedOwner';
 import type { FakeDevice } from '../../fakes/device/createFakeDevice';
-import { openTab, renderApp } from '../../support/app/renderApp';
-import { dependencies, seed } from '../../support/app/server';
+import { openTab, renderApp } from './renderApp';
+import { dependencies, seed } from './server';
 
 export async function seedOwnerWithTag(changes: OwnerChanges = {}) {
   const owner = await seed.seedOwner(dependencies, changes);
