@@ -63,6 +63,7 @@ const REVIEWED_FUNCTIONS_PACKAGES = [
   '@expo-google-fonts/noto-sans-devanagari',
   'firebase-admin',
   'firebase-functions',
+  'fontkit',
   'ipaddr.js',
   'isbot',
   'nodemailer',

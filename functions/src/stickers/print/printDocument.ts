@@ -1,13 +1,21 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { LIGHT_PALETTE } from '@dastak/domain/palette';
+import { create as parseFont } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
 export const POINTS_PER_MM = 72 / 25.4;
 
 const FONT_PACKAGE = '@expo-google-fonts/noto-sans-devanagari';
-const FONT_PATHS = {
-  regular: `${FONT_PACKAGE}/400Regular/NotoSansDevanagari_400Regular.ttf`,
-  bold: `${FONT_PACKAGE}/700Bold/NotoSansDevanagari_700Bold.ttf`,
+
+function loadFont(path: string): ReturnType<typeof parseFont> {
+  return parseFont(readFileSync(createRequire(import.meta.url).resolve(`${FONT_PACKAGE}/${path}`)));
+}
+
+/** Shared by all documents, because decoding the shaping tables takes longer than drawing a sheet. */
+const FONTS = {
+  regular: loadFont('400Regular/NotoSansDevanagari_400Regular.ttf'),
+  bold: loadFont('700Bold/NotoSansDevanagari_700Bold.ttf'),
 };
 
 /** pdfkit shapes a word by the rules of its first script, so each script is drawn separately. */
@@ -16,8 +24,7 @@ const SCRIPT_RUNS = /[\u0900-\u097f][\u0900-\u097f\u200c\u200d]*|[^\u0900-\u097f
 /** A PDF, A4 unless `options` differ, with the fonts that `drawTextLine` and `drawTag` use. */
 export function createPrintDocument(options: PDFKit.PDFDocumentOptions = {}): PDFKit.PDFDocument {
   const document = new PDFDocument({ size: 'A4', margin: 0, ...options });
-  const { resolve } = createRequire(import.meta.url);
-  for (const [name, path] of Object.entries(FONT_PATHS)) document.registerFont(name, resolve(path));
+  for (const [name, font] of Object.entries(FONTS)) document.registerFont(name, font);
   return document;
 }
 
