@@ -9,6 +9,7 @@ import {
   type StoredOrder,
 } from '../orders/orders';
 import { confirmPayment, recordRefund, type Transfer } from '../orders/payments';
+import { markParcelLost, markParcelReturned } from '../orders/undeliveredParcels';
 import {
   createCountParser,
   parseAmountPaise,
@@ -135,6 +136,16 @@ export function addOrderCommands(
 
   addOrderCommand(orders, 'deliver', 'mark a shipped order delivered').action(
     createAction(deliverOrder),
+  );
+
+  addOrderCommand(
+    orders,
+    'mark-returned',
+    'cancel a shipped order and restock its stickers',
+  ).action(createAction(markParcelReturned));
+
+  addOrderCommand(orders, 'mark-lost', 'cancel a shipped order and disable its stickers').action(
+    createAction(markParcelLost),
   );
 
   addOrderCommand(orders, 'cancel', 'cancel an order that is not shipped').action(

@@ -48,13 +48,17 @@ export function shipOrder(
   });
 }
 
+export function assertShipped(order: StoredOrder, transitionName: string): void {
+  if (order.status !== 'shipped') {
+    throw new Error(
+      `order=${order.orderNumber} has status=${order.status}; ${transitionName} needs status=shipped`,
+    );
+  }
+}
+
 export function deliverOrder(context: OrderContext, orderId: string): Promise<StoredOrder> {
   return updateOrder(context, orderId, async (order, transaction) => {
-    if (order.status !== 'shipped') {
-      throw new Error(
-        `order=${order.orderNumber} has status=${order.status}; delivery needs status=shipped`,
-      );
-    }
+    assertShipped(order, 'delivery');
     // A buyer who deleted the account links the stickers from a new one, so nothing is reserved.
     const reservationMs = order.ownerId === null ? 0 : RESERVATION_MS;
     await updateOrderStock(context, transaction, orderId, {

@@ -259,6 +259,12 @@ describe('orders', () => {
     });
   });
 
+  test.each(['mark-returned', 'mark-lost'])('%s prints the refund due', async (commandName) => {
+    const { order } = await seedOrderWithStatus('shipped');
+    const { stdout } = await runCommand('orders', commandName, order.orderNumber);
+    expect(stdout).toMatch(/cancelled .* refund due ₹248/);
+  });
+
   test('an illegal transition names the status and exits non-zero', async () => {
     const { order } = await seedOrderWithStatus('shipped');
     expect(await runCommand('orders', 'cancel', order.orderNumber)).toMatchObject({
