@@ -25,7 +25,6 @@ import {
   getQuotaCount,
   getQuotaWindow,
   getSlotReferences,
-  incrementQuota,
   type RateLimit,
 } from '../platform/rateLimit';
 import { getTagCollection } from '../tags/tags';
@@ -111,8 +110,11 @@ export async function logScan(
   const scanEventId = randomUUID();
   const batch = createEventBatch(dependencies, linkedTag, scanEventId, NO_MESSAGE);
   writeIfUnchanged(batch, visit, { scanEventId, ...buildExpiry(nowMs + VISIT_DURATION_MS) });
-  incrementQuota(batch, quota);
-  // A conflict means that a concurrent request logged this visit, or that the tag is deleted.
+  writeIfUnchanged(batch, counter, {
+    count: getQuotaCount(counter) + 1,
+    ...buildExpiry(quota.endMs),
+  });
+  // A conflict means that this address has just scanned the tag, or that the tag is deleted.
   await tryWrite(batch.commit());
 }
 

@@ -231,6 +231,15 @@ describe('scan logging', () => {
     expect(await getEvents(tag)).toHaveLength(expectedCount);
   });
 
+  test('stays within the limit when one address sends many user agents at once', async () => {
+    const [tag, { clientAddress }] = [await seedOwnedTag(), createFinder()];
+    const finders = Array.from({ length: SCAN_LIMIT.maxCount + 10 }, (_, index) =>
+      createFinder({ clientAddress, userAgent: `${PHONE_USER_AGENT}.${index}` }),
+    );
+    await Promise.all(finders.map((finder) => finder.openScanPage(tag.code)));
+    expect((await getEvents(tag)).length).toBeLessThanOrEqual(SCAN_LIMIT.maxCount);
+  });
+
   test('stops at the limit when one address keeps changing its user agent', async () => {
     server.advanceClock(
       SCAN_LIMIT.windowMs - (server.dependencies.clock.now() % SCAN_LIMIT.windowMs),
