@@ -5,7 +5,7 @@ import type { StoredOwner } from '../auth/owners';
 import type { Dependencies } from '../dependencies';
 import type { SubmissionResult } from '../gateways/MessagingGateway';
 import type { SmsMessage } from '../gateways/smsTemplates';
-import { invokeGateway } from '../platform/invokeGateway';
+import { invokeGateway, type GatewayOperationName } from '../platform/invokeGateway';
 import type { RateLimit } from '../platform/rateLimit';
 import type { Channel } from './deliveries';
 import { logWhatsAppError } from './logWhatsAppError';
@@ -44,7 +44,7 @@ type ChannelSender = (
 /** A rejection or a timeout counts as a temporary failure. */
 async function submitToGateway(
   dependencies: Dependencies,
-  operationName: string,
+  operationName: GatewayOperationName,
   operation: () => Promise<SubmissionResult>,
 ): Promise<SubmissionResult> {
   try {

@@ -7,7 +7,7 @@ import { getDeliveryCollection, getLeaseEnd, type Delivery } from './deliveries'
 
 const BATCH_SIZE = 25;
 /** Leaves a last batch, in which every channel can time out, within the function's 60 seconds. */
-const MAX_RUN_DURATION_MS = 40 * SECOND_MS;
+const MAX_RUN_DURATION_MS = 35 * SECOND_MS;
 
 /** Of concurrent runs, only the one whose write precondition holds makes the attempt. */
 async function leaseAndAttempt(
