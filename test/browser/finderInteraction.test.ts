@@ -215,6 +215,17 @@ describe('the reply', () => {
     expect(await page.innerText('#replyText')).toBe('On my way');
   });
 
+  test('replaces the sentence that announces it', async () => {
+    const { page, tag } = await openScanPage();
+    await sendPreset(page);
+    const announcement = page.getByText('A reply will appear here.');
+    await announcement.waitFor();
+    await updateLatestEvent(tag, { replyKey: 'onMyWay' });
+    await page.clock.fastForward(3000);
+    await page.waitForSelector('#reply');
+    expect(await announcement.isVisible()).toBe(false);
+  });
+
   test('is polled for 10 minutes, and then has a refresh link', async () => {
     const { page, requestUrls } = await openScanPage();
     await sendPreset(page);

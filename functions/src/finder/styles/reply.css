@@ -7,6 +7,10 @@ main {
 .summary {
   padding: 8px 8px 16px;
 }
+/* The sentence announces a reply, so the reply replaces it. */
+main:has(#reply:not([hidden])) .summary p {
+  display: none;
+}
 .conversation {
   display: flex;
   flex: 1;
