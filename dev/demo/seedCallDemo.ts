@@ -4,7 +4,7 @@ import type { EmergencyContact } from '@dastak/domain/calls/emergencyContact';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@dastak/domain/durations';
 import { maskPhoneNumber } from '@dastak/domain/phoneNumber';
 import type { Timestamp } from 'firebase-admin/firestore';
-import { getCallerReference } from '../../functions/src/calls/destinations';
+import { getCallerReference } from '../../functions/src/calls/callers';
 import { computeCallerId } from '../../functions/src/calls/proxySessions';
 import { getContactCollection } from '../../functions/src/contacts/emergencyContacts';
 import type { Dependencies } from '../../functions/src/dependencies';

@@ -1,7 +1,7 @@
 import { maskPhoneNumber } from '@dastak/domain/phoneNumber';
 import { getTimeBefore } from '../../dev/demo/seedOwner';
 import { expireProxySession } from '../../dev/fakes/expireProxySession';
-import { getCallerReference } from '../../functions/src/calls/destinations';
+import { getCallerReference } from '../../functions/src/calls/callers';
 import { computeCallerId } from '../../functions/src/calls/proxySessions';
 import {
   createSipFixture,

@@ -4,7 +4,7 @@ import type { RouteRequest } from '@dastak/domain/calls/webhookProtocol';
 import type { Timestamp } from 'firebase-admin/firestore';
 import { generatePhone, seedOwner, seedTag, type SeededTag } from '../../dev/demo/seedOwner';
 import { postCallEvent, simulateCall, type CallScript } from '../../dev/fakes/simulateCall';
-import { getCallerReference } from '../../functions/src/calls/destinations';
+import { getCallerReference } from '../../functions/src/calls/callers';
 import { openProxySession } from '../../functions/src/calls/openProxySession';
 import { computeCallerId } from '../../functions/src/calls/proxySessions';
 import type { Dependencies } from '../../functions/src/dependencies';

@@ -7,7 +7,7 @@ import { getOwnerReference } from '../auth/owners';
 import type { Dependencies } from '../dependencies';
 import { getOwnerCollection } from '../platform/firestore';
 import type { StoredCall, CallReference } from './activeCalls';
-import { getCallerReference } from './destinations';
+import { buildCaller, getCallerReference } from './callers';
 import { deserializeSession, getSessionReference, serializeSession } from './proxySessions';
 
 /** What the gateway's `ended` event reports. */
@@ -53,14 +53,7 @@ export function closeCall(
     transaction.create(records.doc(), { ...draftRecord, ...result, durationSec });
     transaction.update(callReference, { timeoutAt: null, draftRecord: null, contacts: [] });
 
-    if (!caller.exists) {
-      transaction.create(caller.ref, {
-        numberHash: draftRecord.callerId,
-        maskedDisplay: draftRecord.maskedCaller,
-        blocked: false,
-        createdAt: draftRecord.startedAt,
-      });
-    }
+    if (!caller.exists) transaction.create(caller.ref, buildCaller(draftRecord));
 
     // A newer session on the same binding has another id and keeps its own deadline.
     const session = deserializeSession(sessionSnapshot);

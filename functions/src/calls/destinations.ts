@@ -1,18 +1,10 @@
-import type { Caller } from '@dastak/domain/calls/callRecord';
 import type { ProxySession } from '@dastak/domain/calls/proxySession';
 import type { Destination } from '@dastak/domain/calls/routing';
-import type { DocumentReference, Timestamp } from 'firebase-admin/firestore';
 import { getOwnerPhoneReference, getOwnerReference } from '../auth/owners';
 import { getContactCollection, listContacts } from '../contacts/emergencyContacts';
-import { getOwnerCollection, type Database } from '../platform/firestore';
+import type { Database } from '../platform/firestore';
 import { getTagCollection } from '../tags/tags';
-
-export function getCallerReference(
-  database: Database,
-  { ownerId, callerId }: Pick<ProxySession, 'ownerId' | 'callerId'>,
-): DocumentReference<Caller<Timestamp>> {
-  return getOwnerCollection<Caller<Timestamp>>(database, ownerId, 'callers').doc(callerId);
-}
+import { getCallerReference } from './callers';
 
 /** Undefined from the moment that the owner document is deleted, whatever else still exists. */
 export async function findOwnerPhone(

@@ -143,6 +143,22 @@ describe('clearHistory', () => {
     expect((await simulateCall(dependencies.settings, session)).announcement).toBe('busy');
   });
 
+  test('keeps the caller of a call that ends after the request began', async () => {
+    const owner = await seedOwner(dependencies);
+    const session = await openSession(server, await seedTag(dependencies, owner));
+    await simulateCall(dependencies.settings, session);
+    const [record] = await getOwnerCollection<object>(
+      dependencies,
+      owner.ownerId,
+      'callRecords',
+    ).listDocuments();
+    await record!.update({ startedAt: getTimeBefore(dependencies, -MINUTE_MS) });
+
+    await clearHistory(owner);
+
+    expect((await getSummary(owner)).counts).toMatchObject({ callRecords: 1, callers: 1 });
+  });
+
   test("removes a tag's last scan time", async () => {
     const owner = await seedOwner(dependencies);
     const tag = await seedTag(dependencies, owner, { lastScanAt: getTimeBefore(dependencies, 1) });
