@@ -79,6 +79,10 @@ test('cleartext traffic follows the build type', () => {
   expect(application.getAttribute('android:usesCleartextTraffic')).toBe('${usesCleartextTraffic}');
 });
 
+test('predictive back is disabled, as React Navigation requires', () => {
+  expect(application.getAttribute('android:enableOnBackInvokedCallback')).toBe('false');
+});
+
 test('map and UPI apps are visible to the app', () => {
   const queries = manifest.querySelectorAll('queries data');
   expect(queries.map((element) => element.getAttribute('android:scheme'))).toEqual(['geo', 'upi']);

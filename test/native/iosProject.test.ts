@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { LANGUAGES } from '@dastak/domain/language';
 import { parse, type HTMLElement } from 'node-html-parser';
 import { PNG } from 'pngjs';
@@ -44,6 +44,12 @@ test("every collected data type serves only the app's functionality", () => {
 
 test.each(['PrivacyInfo.xcprivacy', 'InfoPlist.strings'])('%s is copied into the app', (name) => {
   expect(xcodeProject).toContain(`/* ${name} in Resources */,`);
+});
+
+test('the icon font is registered', () => {
+  expect(infoPlist.UIAppFonts).toEqual(
+    readdirSync('node_modules/@react-native-vector-icons/material-design-icons/fonts'),
+  );
 });
 
 test('the app can ask only for the camera and photos', () => {

@@ -22,6 +22,7 @@
 
     <!-- A sticker's code can be typed, so a phone without a camera can install the app. -->
     <uses-feature android:name="android.hardware.camera" android:required="false" />
+    <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
 
     <queries>
         <intent>
@@ -34,11 +35,15 @@
         </intent>
     </queries>
 
-    <!-- The React Native Gradle plugin sets usesCleartextTraffic to true in debug builds only. -->
+    <!--
+        enableOnBackInvokedCallback: React Navigation does not support the predictive back gesture.
+        usesCleartextTraffic: the React Native Gradle plugin makes it true in debug builds only.
+    -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
         android:dataExtractionRules="@xml/data_extraction_rules"
+        android:enableOnBackInvokedCallback="false"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:localeConfig="@xml/locale_config"
