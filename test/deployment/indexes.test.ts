@@ -21,6 +21,7 @@ function isServedBy(query: QueryShape, index: (typeof indexes)[number]) {
   ];
   return (
     index.collectionGroup === query.collectionName &&
+    index.queryScope === (query.isCollectionGroup ? 'COLLECTION_GROUP' : 'COLLECTION') &&
     index.fields.map(({ fieldPath, order }) => `${fieldPath} ${order}`).join() ===
       expectedFields.join()
   );

@@ -1,12 +1,9 @@
-import { readFileSync } from 'node:fs';
+import { packages } from '../../functions/package-lock.json';
+import { dependencies } from '../../functions/package.json';
 
-function readJson(path: string) {
-  return JSON.parse(readFileSync(path, 'utf8'));
-}
-
-test("the functions' own lockfile pins the versions that the tests run on", () => {
-  const { packages } = readJson('functions/package-lock.json');
-  for (const [name, version] of Object.entries(readJson('functions/package.json').dependencies)) {
-    expect([name, packages[`node_modules/${name}`].version]).toEqual([name, version]);
-  }
-});
+test.each(Object.entries(dependencies))(
+  "the functions' own lockfile pins %s at %s, the version that the tests run on",
+  (name, version) => {
+    expect(packages).toHaveProperty([`node_modules/${name}`, 'version'], version);
+  },
+);
