@@ -1,8 +1,6 @@
 import { chromium, type Browser } from 'playwright-core';
 import { findProgram } from './prerequisites';
 
-export { PHONE_USER_AGENT } from '../../test/support/phoneUserAgent';
-
 export function launchBrowser(): Promise<Browser> {
   return chromium.launch({
     executablePath:

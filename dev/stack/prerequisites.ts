@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { emulators } from '../../firebase.dev.json';
 import { CONSOLE_PORT, LOOPBACK_HOST } from '../addresses';
@@ -18,16 +19,16 @@ export function findProgram(programName: string, installationHint: string): stri
   return stdout.trim();
 }
 
-function assertPortIsFree(port: number): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const server = createServer()
-      .once('error', () =>
-        reject(
-          new Error(`Port ${port} is in use. Stop the process that listens on it, then try again.`),
-        ),
-      )
-      .listen(port, LOOPBACK_HOST, () => server.close(() => resolve()));
+async function assertPortIsFree(port: number): Promise<void> {
+  const server = createServer().listen(port, LOOPBACK_HOST);
+  await once(server, 'listening').catch((error: unknown) => {
+    throw new Error(
+      `Port ${port} is not available (${String(error)}).\n` +
+        '"npm run dev", the tests, the screenshots and the benchmarks use the same ports, so only one can run. ' +
+        `"lsof -i :${port}" shows the process to stop.`,
+    );
   });
+  await once(server.close(), 'close');
 }
 
 export async function assertPrerequisites(): Promise<void> {

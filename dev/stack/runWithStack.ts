@@ -1,4 +1,5 @@
 import { mkdir } from 'node:fs/promises';
+import { constants } from 'node:os';
 import { bundleFunctions } from '../../scripts/bundleFunctions';
 import type { Dependencies } from '../../functions/src/dependencies';
 import { writeClockOffsetMs } from '../fakes/adjustableClock';
@@ -14,9 +15,6 @@ export async function runWithStack(
   { hasFunctionsEmulator = true } = {},
 ): Promise<void> {
   await assertPrerequisites();
-  // The exit handler of `startEmulators` then stops the emulators.
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit(130));
-
   await mkdir(STATE_DIRECTORY, { recursive: true });
   writeClockOffsetMs(0);
   await bundleFunctions('dev/functions/index.ts', 'dev/functions/lib');
@@ -25,6 +23,11 @@ export async function runWithStack(
     'firestore',
     ...(hasFunctionsEmulator ? ['functions'] : []),
   ]);
+  // Waits for the emulators to exit, so that their ports are free when the shell's prompt returns.
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
+    const exitCode = 128 + constants.signals[signal];
+    process.on(signal, () => void stopEmulators().finally(() => process.exit(exitCode)));
+  }
   try {
     // Imported after the build, which generates the finder pages' assets.
     const { startConsole } = await import('../console/startConsole');

@@ -1,14 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createWriteStream } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
-import { createInterface } from 'node:readline';
 import { PROJECT_ID } from '../addresses';
+import { waitUntil } from './waitUntil';
 
 export const STATE_DIRECTORY = resolve('.dastak');
 export const EMULATOR_LOG_PATH = join(STATE_DIRECTORY, 'emulators.log');
-const READY_MESSAGE = 'All emulators ready';
+const READY_MESSAGE = 'Running script';
 const LOAD_FAILURE_MESSAGE = 'Failed to load function definition';
 
 /** A private CLI configuration, so that the CLI sends no analytics and fetches no messages. */
@@ -31,43 +30,50 @@ async function createOfflineEnvironment(): Promise<NodeJS.ProcessEnv> {
   };
 }
 
-/** Resolves when the emulators are ready, with a function that stops them. */
+/**
+ * Resolves when the emulators are ready, with a function that stops them.
+ *
+ * The CLI keeps the emulators up while `cat` runs, and `cat` runs until its input, a pipe from this
+ * process, closes. They therefore stop however this process ends, even by SIGKILL. The CLI writes to
+ * a file because a closed output pipe would crash it before it stops the Java process.
+ */
 export async function startEmulators(emulatorNames: string[]): Promise<() => Promise<void>> {
+  const logFile = await open(EMULATOR_LOG_PATH, 'w');
   const child = spawn(
     'firebase',
     [
-      'emulators:start',
-      '--config',
-      'firebase.dev.json',
-      '--project',
-      PROJECT_ID,
-      '--only',
-      emulatorNames.join(),
+      'emulators:exec',
+      '--config=firebase.dev.json',
+      `--project=${PROJECT_ID}`,
+      `--only=${emulatorNames.join()}`,
+      'cat',
     ],
-    // In its own process group, Ctrl-C does not reach it, so it receives exactly one signal.
-    { env: await createOfflineEnvironment(), stdio: ['ignore', 'pipe', 'pipe'], detached: true },
+    // In its own process group it receives no Ctrl-C, a second of which would abort its shutdown.
+    {
+      env: await createOfflineEnvironment(),
+      stdio: ['pipe', logFile.fd, logFile.fd],
+      detached: true,
+    },
   );
   const exitEvent = once(child, 'exit');
-  const logStream = createWriteStream(EMULATOR_LOG_PATH);
-  child.stdout.pipe(logStream, { end: false });
-  child.stderr.pipe(logStream, { end: false });
+  await logFile.close();
 
-  function interrupt(): void {
-    if (!child.killed) child.kill('SIGINT');
-  }
-  process.once('exit', interrupt);
-
-  const isReady = await new Promise<boolean>((resolveReadiness) => {
-    child.once('exit', () => resolveReadiness(false));
-    createInterface(child.stdout).on('line', (line) => {
-      if (line.includes(LOAD_FAILURE_MESSAGE)) interrupt();
-      if (line.includes(READY_MESSAGE) && !child.killed) resolveReadiness(true);
-    });
-  });
-  if (!isReady) throw new Error(`The Firebase emulators did not start. See ${EMULATOR_LOG_PATH}`);
-
-  return async () => {
-    interrupt();
+  async function stopEmulators(): Promise<void> {
+    child.stdin?.destroy();
     await exitEvent;
-  };
+  }
+
+  async function isReady(): Promise<boolean> {
+    const log = await readFile(EMULATOR_LOG_PATH, 'utf8');
+    const hasExited = child.exitCode !== null || child.signalCode !== null;
+    if (hasExited || log.includes(LOAD_FAILURE_MESSAGE)) {
+      await stopEmulators();
+      throw new Error(`The Firebase emulators did not start. ${EMULATOR_LOG_PATH}:\n${log}`);
+    }
+    return log.includes(READY_MESSAGE);
+  }
+
+  // The first run downloads the Firestore emulator, which can take any length of time.
+  await waitUntil('the emulators are ready', isReady, { timeoutMs: Infinity });
+  return stopEmulators;
 }

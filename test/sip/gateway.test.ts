@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { ANNOUNCEMENT_KEYS } from '@dastak/domain/calls/webhookProtocol';
+import { waitUntil } from '../../dev/stack/waitUntil';
 import { readAnnouncement } from './support/audio';
 import { createSipFixture } from './support/createSipFixture';
 import { GATEWAY_SIP_PORT } from './support/ports';
@@ -9,7 +10,6 @@ import {
   START_SCRIPT_PATH,
 } from './support/startGateway';
 import { exchangeDatagram } from './support/udp';
-import { waitUntil } from './support/waitUntil';
 
 const SAMPLE_RATE_HZ = 8000;
 

@@ -1,13 +1,13 @@
 import type { CallRecord } from '@dastak/domain/calls/callRecord';
 import { generatePhone, seedOwner, seedTag } from '../../../dev/demo/seedOwner';
 import { createDevelopmentDependencies } from '../../../dev/functions/createDevelopmentDependencies';
+import { waitUntil } from '../../../dev/stack/waitUntil';
 import { openProxySession } from '../../../functions/src/calls/openProxySession';
 import { getOwnerCollection } from '../../../functions/src/platform/firestore';
 import { generateClientAddress } from '../../support/clientAddress';
 import { placeCall, type CallLeg, type CallResult, type CallScript } from './placeCall';
 import { startGateway, type Gateway } from './startGateway';
 import { startWebhookRelay, type WebhookInterceptor, type WebhookRelay } from './startWebhookRelay';
-import { waitUntil } from './waitUntil';
 
 export const dependencies = createDevelopmentDependencies();
 afterAll(() => dependencies.firestore.terminate());
@@ -57,12 +57,10 @@ export function createSipFixture(settings: Record<string, string> = {}) {
     { interceptor, ...script }: CallOptions,
   ): Promise<CompletedCall> {
     relay.interceptor = interceptor;
-    relay.acceptedRequests = [];
+    relay.hasCallEnded = false;
     const { callerPhone, proxyNumber, owner } = session;
     const legs = await placeCall({ callerNumber: callerPhone, proxyNumber, ...script });
-    await waitUntil('the ended event is accepted', () =>
-      relay.acceptedRequests.some(({ event }) => event === 'ended'),
-    );
+    await waitUntil('the ended event is accepted', () => relay.hasCallEnded);
     const records = getOwnerCollection<CallRecord>(dependencies, owner.ownerId, 'callRecords');
     return {
       ...legs,
@@ -85,7 +83,7 @@ export function joinMessages({ messages }: CallLeg): string {
   return messages.map(({ text }) => text).join('');
 }
 
-/** Each place where a party's ten digits appear although they must not. */
+/** Each location where a party's ten digits appear although they must not. */
 export function findExposedNumbers(call: CompletedCall, contactPhones: string[] = []): string[] {
   const { callerPhone, owner } = call.session;
   const calleePhones = [owner.phone, ...contactPhones];

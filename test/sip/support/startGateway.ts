@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { LOOPBACK_HOST } from '../../../dev/addresses';
 import { DEVELOPMENT_SETTINGS } from '../../../dev/settings';
+import { waitUntil } from '../../../dev/stack/waitUntil';
 import {
   GATEWAY_SIP_PORT,
   PHONE_PORTS,
@@ -11,7 +12,6 @@ import {
   RTPENGINE_CONTROL_PORT,
 } from './ports';
 import { exchangeDatagram } from './udp';
-import { waitUntil } from './waitUntil';
 
 export const START_SCRIPT_PATH = 'sip-gateway/start.sh';
 

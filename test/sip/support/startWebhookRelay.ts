@@ -14,8 +14,8 @@ export type WebhookInterceptor = (
 export interface WebhookRelay {
   url: string;
   interceptor?: WebhookInterceptor;
-  /** The requests that were answered with 200. */
-  acceptedRequests: CallWebhookRequest[];
+  /** Whether the webhook has accepted the `ended` event of the call that was routed last. */
+  hasCallEnded: boolean;
   stop(): void;
 }
 
@@ -25,12 +25,15 @@ export async function startWebhookRelay(): Promise<WebhookRelay> {
   await once(server, 'listening');
   const relay: WebhookRelay = {
     url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}/callWebhook`,
-    acceptedRequests: [],
+    hasCallEnded: false,
     stop: () => server.close().closeAllConnections(),
   };
 
+  let latestCallId: string | undefined;
+
   async function relayRequest(incoming: IncomingMessage, outgoing: ServerResponse): Promise<void> {
     const request = (await json(incoming)) as CallWebhookRequest;
+    if (request.event === 'route') latestCallId = request.callId;
     const { authorization = '', 'content-type': contentType = '' } = incoming.headers;
     function forward(): Promise<Response> {
       return fetch(`${FUNCTIONS_URL}/callWebhook`, {
@@ -42,7 +45,9 @@ export async function startWebhookRelay(): Promise<WebhookRelay> {
 
     const response = await (relay.interceptor?.(request, forward) ?? forward());
     outgoing.writeHead(response.status).end(await response.text());
-    if (response.ok) relay.acceptedRequests.push(request);
+    // The gateway resends an event that timed out, so an earlier call's can arrive during this one.
+    if (response.ok && request.event === 'ended' && request.callId === latestCallId)
+      relay.hasCallEnded = true;
   }
 
   server.on('request', (incoming, outgoing) => {
