@@ -20,7 +20,7 @@ interface ProbeResult {
   loadedUrls: string[];
 }
 
-/** Starts the built functions in a new process, which can reach nothing but loopback, and requests one page. */
+/** Starts the built functions in a new process, with Firestore's address on loopback, and requests one page. */
 function runProbe(directory: string, settings: object): { stdout: string; stderr: string } {
   const environment = {
     ...settings,

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import express from 'express';
+import express, { type ErrorRequestHandler } from 'express';
+import { z } from 'zod';
 import type { Dependencies } from '../../functions/src/dependencies';
 import { CONSOLE_PORT, LOOPBACK_HOST } from '../addresses';
 import { InMemoryFakeServices } from '../fakes/fakeServices';
@@ -15,6 +16,11 @@ interface RunningConsole {
   stopConsole: () => Promise<void>;
 }
 
+const handleValidationError: ErrorRequestHandler = (error, _request, response, next) => {
+  if (error instanceof z.ZodError) response.status(400).json({ error: z.prettifyError(error) });
+  else next(error);
+};
+
 export async function startConsole(): Promise<RunningConsole> {
   const services = new InMemoryFakeServices();
   const dependencies = createDevelopmentDependencies({ services });
@@ -24,8 +30,10 @@ export async function startConsole(): Promise<RunningConsole> {
       createFakeServiceRouter(services),
       createCallRouter(dependencies),
       createOrderRouter(dependencies),
+      createTagRouter(dependencies),
+      createPageRouter(),
     )
-    .use(createTagRouter(dependencies), createPageRouter())
+    .use(handleValidationError)
     .listen(CONSOLE_PORT, LOOPBACK_HOST);
   server.keepAliveTimeout = 0;
   await once(server, 'listening');

@@ -8,6 +8,7 @@ import { getCallerReference } from '../../functions/src/calls/callers';
 import { computeCallerId } from '../../functions/src/calls/proxySessions';
 import { getContactCollection } from '../../functions/src/contacts/emergencyContacts';
 import type { Dependencies } from '../../functions/src/dependencies';
+import { DEMO_FINDER_PHONE } from './demoPhones';
 import {
   generatePhone,
   getTimeBefore,
@@ -61,7 +62,7 @@ export async function seedCallDemo(
   const contact = await seedContact(dependencies, owner, { phone: '+919000000011' });
   await seedContact(dependencies, owner, { name: 'Papa', phone: '+919000000012', priority: 2 });
 
-  await seedCall(dependencies, firstTag, '+919800000021', {
+  await seedCall(dependencies, firstTag, DEMO_FINDER_PHONE, {
     startedAt: getTimeBefore(dependencies, 35 * MINUTE_MS),
   });
   await seedCall(dependencies, secondTag, '+917000000008', {

@@ -12,8 +12,8 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
     displayName: 'Demo owner',
     whatsappOptIn: true,
   });
-  const minutesAgo = getTimeBefore(dependencies, 4 * MINUTE_MS);
-  const yesterday = getTimeBefore(dependencies, DAY_MS);
+  const carScanTime = getTimeBefore(dependencies, 4 * MINUTE_MS);
+  const petScanTime = getTimeBefore(dependencies, DAY_MS);
 
   const keys = await seedTag(dependencies, owner, {
     label: 'Keys',
@@ -24,25 +24,25 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   const pet = await seedTag(dependencies, owner, {
     label: 'Bruno',
     category: 'pet',
-    lastScanAt: yesterday,
+    lastScanAt: petScanTime,
   });
   const car = await seedTag(dependencies, owner, {
     label: 'White Swift',
     vehicleNumber: 'KA01AB1234',
-    lastScanAt: minutesAgo,
+    lastScanAt: carScanTime,
   });
   const tags = [car, pet, suitcase, keys];
 
   await Promise.all([
     seedScanEvent(dependencies, car, {
-      at: minutesAgo,
+      at: carScanTime,
       presetKey: 'lightsOn',
       lat: 12.97,
       lng: 77.59,
     }),
     seedScanEvent(dependencies, car, { at: getTimeBefore(dependencies, 2 * HOUR_MS), read: true }),
     seedScanEvent(dependencies, pet, {
-      at: yesterday,
+      at: petScanTime,
       message: 'He is with me at the park gate.',
       read: true,
       replyKey: 'onMyWay',

@@ -97,11 +97,10 @@ export async function advanceOrder(
   return { ...shippedOrder, id: order.id };
 }
 
-/** Loads the demo products. Returns the codes of retail stickers, which any owner can link. */
-export async function seedShopDemo(dependencies: Dependencies): Promise<string[]> {
+/** Loads the demo products, and retail stickers that any owner can link. */
+export async function seedShopDemo(dependencies: Dependencies): Promise<void> {
   await seedProducts(dependencies);
   const batchId = 'DEMO';
-  const tagCodes = await createStickerBatch(dependencies, { batchId, count: RETAIL_STICKER_COUNT });
+  await createStickerBatch(dependencies, { batchId, count: RETAIL_STICKER_COUNT });
   await releaseStickerBatch(dependencies, batchId);
-  return tagCodes;
 }

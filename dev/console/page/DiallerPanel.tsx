@@ -1,3 +1,4 @@
+import { formatMobileNumber } from '@dastak/domain/phoneNumber';
 import { useState, type FormEvent, type ReactElement } from 'react';
 import { DEMO_FINDER_PHONE } from '../../demo/demoPhones';
 import { requestConsole } from '../consoleClient';
@@ -53,10 +54,10 @@ export function DiallerPanel(): ReactElement {
       title="Dialler"
       hint="Tap Call on a scan page, enter the caller's number there, then dial the number that it gives you."
     >
-      <form onSubmit={dial}>
+      <form className="fields" onSubmit={dial}>
         <label>
           Caller
-          <input name="from" defaultValue={DEMO_FINDER_PHONE} />
+          <input name="from" defaultValue={formatMobileNumber(DEMO_FINDER_PHONE)} />
         </label>
         <label>
           Proxy number

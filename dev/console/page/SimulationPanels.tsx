@@ -52,7 +52,7 @@ function FaultSelect({ gatewayName }: { gatewayName: GatewayName }): ReactElemen
 export function FaultPanel(): ReactElement {
   return (
     <ConsolePanel title="Faults" hint="Make a gateway fail.">
-      <div className="row">
+      <div className="fields">
         {GATEWAY_NAMES.map((gatewayName) => (
           <FaultSelect key={gatewayName} gatewayName={gatewayName} />
         ))}

@@ -71,7 +71,7 @@ section {
   break-inside: avoid;
 }
 ul {
-  max-height: 260px;
+  max-height: 340px;
   margin: 0;
   padding: 0;
   overflow-y: auto;
@@ -92,7 +92,7 @@ li {
   align-items: center;
   gap: 8px;
 }
-.row > :first-child:not(button, label, .chip) {
+.row > :first-child:not(button, .chip) {
   flex: 1;
 }
 .chip {
@@ -106,15 +106,14 @@ li {
 .error {
   color: #9b1515;
 }
-form {
-  display: flex;
-  flex-wrap: wrap;
+.fields {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
   align-items: end;
   gap: 8px;
 }
 label {
   display: grid;
-  flex: 1 1 130px;
   gap: 2px;
   font-size: 13px;
   font-weight: 600;
