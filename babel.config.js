@@ -8,4 +8,6 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  // Leaves the Paper modules that the app does not import out of the release bundles.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
 };
