@@ -70,6 +70,15 @@ describe('the scan page', () => {
     },
   );
 
+  test('sends a message of 500 emoji', async () => {
+    const { page, tag } = await openScanPage();
+    const message = '🚗'.repeat(500);
+    await page.fill('#message', message);
+    await page.getByRole('button', { name: 'Send message' }).click();
+    await page.waitForSelector('#sent');
+    expect(await getEvents(tag)).toMatchObject([{ message }]);
+  });
+
   test('loads with one request', async () => {
     const { page, requestUrls } = await openScanPage();
     await page.waitForLoadState('networkidle');

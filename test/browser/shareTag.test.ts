@@ -25,6 +25,7 @@ beforeAll(async () => {
   await page.getByRole('button', { name: 'Share or print' }).click();
 });
 
+afterEach(() => page.evaluate('dastakPreview.setConnected(true)'));
 afterAll(() => Promise.all([browser.close(), dependencies.firestore.terminate()]));
 
 /** The preview's share sheet is a download. */

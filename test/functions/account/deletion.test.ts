@@ -17,18 +17,19 @@ import { getOwnerCollection } from '../../../functions/src/platform/firestore';
 import { getTagCodeReference } from '../../../functions/src/tags/tagCodes';
 import {
   deleteAccount,
-  openSession,
   requestDeletion,
   runPurgeTrigger,
   seedAccount,
   type SeededAccount,
 } from '../../support/account';
+import { createCallHelpers } from '../../support/callHelpers';
 import { createTestServer } from '../../support/createTestServer';
 import { findDocumentsContaining, type DumpedDocument } from '../../support/dumpFirestore';
 import { fetchSignedUrl } from '../../support/vault';
 
 const server = createTestServer();
 const { dependencies } = server;
+const { openSession } = createCallHelpers(dependencies);
 const { firestore, settings } = dependencies;
 
 async function listCollectionsContaining(text: string) {
@@ -51,6 +52,7 @@ describe('before the purge has run', () => {
   test('a tag answers "Unknown tag"', async () => {
     const response = await fetch(server.getUrl(`scanTag/${account.tag.code}`));
     expect(response.status).toBe(404);
+    expect(await response.text()).toContain('Unknown tag');
   });
 
   test('a live proxy session rings nobody', async () => {
@@ -61,7 +63,7 @@ describe('before the purge has run', () => {
   });
 
   test('a signed vault link returns no file', async () => {
-    expect((await fetchSignedUrl(server, account.owner, account.signedUrl)).ok).toBe(false);
+    expect((await fetchSignedUrl(server, account.owner, account.signedUrl)).status).toBe(401);
   });
 
   test("the owner's number is already erased", async () => {
@@ -146,7 +148,7 @@ test('a purge that runs after the number has registered again leaves the new acc
 
 test('the late end of a call recreates nothing', async () => {
   const owner = await seedOwner(dependencies);
-  const session = await openSession(server, await seedTag(dependencies, owner));
+  const session = await openSession(await seedTag(dependencies, owner));
   const callId = randomUUID();
   await postCallEvent(settings, { event: 'route', callId, attemptIndex: 0, ...session });
   await deleteAccount(server, owner);

@@ -8,6 +8,7 @@ import { seedOwner, type SeededOwner } from '../../../dev/demo/seedOwner';
 import { getOwnerReference } from '../../../functions/src/auth/owners';
 import { requestDeletionCode } from '../../support/account';
 import { createTestServer } from '../../support/createTestServer';
+import { getIncorrectCode } from '../../support/oneTimeCodes';
 
 const server = createTestServer();
 const { dependencies } = server;
@@ -38,7 +39,7 @@ test("the SMS says in the owner's language that the code deletes the account", a
 test('a wrong code leaves the account', async () => {
   const owner = await seedOwner(dependencies);
   const code = await requestDeletionCode(server, owner);
-  await expect(submitCode(owner, code === '000000' ? '000001' : '000000')).rejects.toMatchObject({
+  await expect(submitCode(owner, getIncorrectCode(code))).rejects.toMatchObject({
     code: 'codeIncorrect',
   });
   expect(await hasAccount(owner)).toBe(true);

@@ -6,14 +6,11 @@ import {
 import { LANGUAGES } from '@dastak/domain/language';
 import { seedOwner, seedTag } from '../../../dev/demo/seedOwner';
 import { createTestServer } from '../../support/createTestServer';
-import { createFinderClient } from '../../support/finderClient';
+import { createFinderFixtures } from '../../support/finderFixtures';
 
 const server = createTestServer();
 const { dependencies } = server;
-
-function createFinder() {
-  return createFinderClient(dependencies.settings.PUBLIC_BASE_URL);
-}
+const { createFinder } = createFinderFixtures(dependencies);
 
 describe.each(LANGUAGES)('in language %s', (language) => {
   test.each([

@@ -19,11 +19,13 @@ import { simulateCall } from '../../../dev/fakes/simulateCall';
 import { EXPORT_PAGE_SIZE } from '../../../functions/src/account/exportOwnerData';
 import { getOwnerCollection } from '../../../functions/src/platform/firestore';
 import { getTagCollection } from '../../../functions/src/tags/tags';
-import { openSession, seedAccount, type SeededAccount } from '../../support/account';
+import { seedAccount, type SeededAccount } from '../../support/account';
+import { createCallHelpers } from '../../support/callHelpers';
 import { createTestServer } from '../../support/createTestServer';
 
 const server = createTestServer();
 const { dependencies } = server;
+const { openSession } = createCallHelpers(dependencies);
 
 function getSummary(owner: SeededOwner) {
   return server.call(getDataSummaryContract, {}, { owner });
@@ -129,7 +131,7 @@ describe('clearHistory', () => {
 
   test('a blocked caller still hears busy', async () => {
     const owner = await seedOwner(dependencies);
-    const session = await openSession(server, await seedTag(dependencies, owner));
+    const session = await openSession(await seedTag(dependencies, owner));
     await simulateCall(dependencies.settings, session);
     const [caller] = await getOwnerCollection<object>(
       dependencies,
@@ -145,7 +147,7 @@ describe('clearHistory', () => {
 
   test('keeps the caller of a call that ends after the request began', async () => {
     const owner = await seedOwner(dependencies);
-    const session = await openSession(server, await seedTag(dependencies, owner));
+    const session = await openSession(await seedTag(dependencies, owner));
     await simulateCall(dependencies.settings, session);
     const [record] = await getOwnerCollection<object>(
       dependencies,

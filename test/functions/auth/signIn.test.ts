@@ -4,13 +4,14 @@ import { generatePhone, seedOwner } from '../../../dev/demo/seedOwner';
 import { getOwnerReference } from '../../../functions/src/auth/owners';
 import { generateClientAddress } from '../../support/clientAddress';
 import { createTestServer } from '../../support/createTestServer';
+import { getIncorrectCode } from '../../support/oneTimeCodes';
 
 const server = createTestServer();
 
 async function requestCode(phone = generatePhone()) {
   await server.call(requestCodeContract, { phone });
   const code = server.getLatestCode(phone);
-  return { phone, code, incorrectCode: code === '000000' ? '111111' : '000000' };
+  return { phone, code, incorrectCode: getIncorrectCode(code) };
 }
 
 async function signIn(input: object): Promise<string> {
@@ -66,14 +67,14 @@ test('the fourth send from one address within 15 minutes is refused with the ret
 });
 
 test('one number receives at most 20 codes a day, from any addresses', async () => {
-  server.advanceClock(DAY_MS - (server.dependencies.clock.now() % DAY_MS));
+  server.advanceToNextWindow(DAY_MS);
   const phone = generatePhone();
   for (let index = 0; index < 20; index++) await requestCode(phone);
   await expect(requestCode(phone)).rejects.toMatchObject({ code: 'rateLimited' });
 });
 
 test('repeated requests from one address leave the number able to sign in from another', async () => {
-  server.advanceClock(DAY_MS - (server.dependencies.clock.now() % DAY_MS));
+  server.advanceToNextWindow(DAY_MS);
   const phone = generatePhone();
   const options = { clientAddress: generateClientAddress() };
   for (let index = 0; index < 20; index++) {

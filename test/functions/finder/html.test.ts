@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { parse } from 'node-html-parser';
 import { html } from '../../../functions/src/finder/pages/html';
+import { PROPERTY_OPTIONS } from '../../support/propertyOptions';
 
 const markupText = fc.string({
   unit: fc.constantFrom('<', '>', '&', '"', "'", ' ', 'b', '/', '&amp;', 'क', '😀'),
@@ -16,7 +17,7 @@ test('any text stays text in an element and in an attribute', () => {
         0,
       ]);
     }),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });
 

@@ -122,7 +122,7 @@ describe('code entry', () => {
 describe('guessing codes', () => {
   async function createLimitedFinder() {
     const { windowMs, maxCount } = UNKNOWN_CODE_LIMIT;
-    server.advanceClock(windowMs - (server.dependencies.clock.now() % windowMs));
+    server.advanceToNextWindow(windowMs);
     const finder = createFinder();
     await Promise.all(
       Array.from({ length: maxCount }, () => finder.openScanPage(generateTagCode())),
@@ -232,6 +232,7 @@ describe('scan logging', () => {
   });
 
   test('stays within the limit when one address sends many user agents at once', async () => {
+    server.advanceToNextWindow(SCAN_LIMIT.windowMs);
     const [tag, { clientAddress }] = [await seedOwnedTag(), createFinder()];
     const finders = Array.from({ length: SCAN_LIMIT.maxCount + 10 }, (_, index) =>
       createFinder({ clientAddress, userAgent: `${PHONE_USER_AGENT}.${index}` }),
@@ -241,9 +242,7 @@ describe('scan logging', () => {
   });
 
   test('stops at the limit when one address keeps changing its user agent', async () => {
-    server.advanceClock(
-      SCAN_LIMIT.windowMs - (server.dependencies.clock.now() % SCAN_LIMIT.windowMs),
-    );
+    server.advanceToNextWindow(SCAN_LIMIT.windowMs);
     const [tag, { clientAddress }] = [await seedOwnedTag(), createFinder()];
     for (let index = 0; index <= SCAN_LIMIT.maxCount; index++)
       await createFinder({ clientAddress, userAgent: `${PHONE_USER_AGENT}.${index}` }).openScanPage(

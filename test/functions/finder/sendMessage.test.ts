@@ -186,7 +186,7 @@ describe('the limit of 5 an hour', () => {
     expect(page.document.querySelector('textarea')?.text).toBe('Sixth');
   });
 
-  test('slides', async () => {
+  test('is a sliding window', async () => {
     const [tag, finder] = [await seedOwnedTag(), createFinder()];
     await sendMessages(finder, tag, 1);
     server.advanceClock(30 * MINUTE_MS);

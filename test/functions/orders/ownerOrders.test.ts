@@ -1,4 +1,3 @@
-import { cancelOrderContract } from '@dastak/domain/shop/contracts';
 import { seedOwner } from '../../../dev/demo/seedOwner';
 import { DEMO_ADDRESS, generateTransactionReference } from '../../../dev/demo/seedShopDemo';
 import { deliverOrder } from '../../../functions/src/orders/fulfilment';
@@ -13,7 +12,7 @@ import { createShopFixtures } from '../../support/shopFixtures';
 
 const server = createTestServer();
 const { dependencies } = server;
-const { seedOrderWithStatus, readOrder, readShippedCode, claimSticker } =
+const { seedOrderWithStatus, seedOrderWithRefundDue, readOrder, readShippedCode, claimSticker } =
   createShopFixtures(server);
 const ERASED_FIELDS = { ownerId: null, address: null, trackingNo: null };
 
@@ -21,12 +20,6 @@ async function seedReleasedOrder(...parameters: Parameters<typeof seedOrderWithS
   const { owner, orderId } = await seedOrderWithStatus(...parameters);
   await releaseOwnerOrders(dependencies, owner.ownerId);
   return orderId;
-}
-
-async function seedOrderWithRefundDue() {
-  const { owner, orderId } = await seedOrderWithStatus('paid');
-  await server.call(cancelOrderContract, { orderId }, { owner });
-  return { owner, orderId };
 }
 
 test.each([

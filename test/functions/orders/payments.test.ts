@@ -12,16 +12,10 @@ import { createShopFixtures } from '../../support/shopFixtures';
 
 const server = createTestServer();
 const { dependencies } = server;
-const { seedOrderWithStatus, readOrder } = createShopFixtures(server);
+const { seedOrderWithStatus, seedOrderWithRefundDue, readOrder } = createShopFixtures(server);
 
 function buildTransfer(orderId: string, amountPaise = 24800) {
   return { orderId, amountPaise, transactionReference: generateTransactionReference() };
-}
-
-async function seedOrderWithRefundDue() {
-  const { owner, orderId } = await seedOrderWithStatus('paid');
-  await server.call(cancelOrderContract, { orderId }, { owner });
-  return orderId;
 }
 
 test('the UPI link names the payee, the order and the amount in rupees', async () => {
@@ -123,7 +117,8 @@ test('a second payment is a refund due', async () => {
 });
 
 test('cancelling a paid order makes its total a refund due', async () => {
-  expect(await readOrder(await seedOrderWithRefundDue())).toMatchObject({
+  const { orderId } = await seedOrderWithRefundDue();
+  expect(await readOrder(orderId)).toMatchObject({
     status: 'cancelled',
     refundDuePaise: 24800,
   });
@@ -146,7 +141,8 @@ test('a payment after cancellation is a refund due', async () => {
 });
 
 test('recording the same refund twice counts it once', async () => {
-  const transfer = buildTransfer(await seedOrderWithRefundDue(), 10000);
+  const { orderId } = await seedOrderWithRefundDue();
+  const transfer = buildTransfer(orderId, 10000);
   await recordRefund(dependencies, transfer);
   expect(await recordRefund(dependencies, transfer)).toMatchObject({
     refundDuePaise: 14800,
@@ -155,7 +151,8 @@ test('recording the same refund twice counts it once', async () => {
 });
 
 test('a refund above the amount due is refused', async () => {
-  await expect(
-    recordRefund(dependencies, buildTransfer(await seedOrderWithRefundDue(), 24801)),
-  ).rejects.toThrow('exceeds refundDue=₹248');
+  const { orderId } = await seedOrderWithRefundDue();
+  await expect(recordRefund(dependencies, buildTransfer(orderId, 24801))).rejects.toThrow(
+    'exceeds refundDue=₹248',
+  );
 });

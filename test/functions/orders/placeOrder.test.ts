@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@dastak/domain/durations';
 import { placeOrderContract } from '@dastak/domain/shop/contracts';
 import { seedOwner, type SeededOwner } from '../../../dev/demo/seedOwner';
 import { DEMO_ADDRESS } from '../../../dev/demo/seedShopDemo';
@@ -185,6 +186,7 @@ test('a cash order does not need the gateway', async () => {
 });
 
 test('the 21st order of a day is refused', async () => {
+  server.advanceToNextWindow(DAY_MS);
   for (let index = 0; index < 20; index++) await placeOrder();
   await expect(placeOrder()).rejects.toMatchObject({ code: 'rateLimited' });
 });
