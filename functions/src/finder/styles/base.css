@@ -82,8 +82,9 @@ header a {
 .tag div {
   display: block;
 }
+/* In every stylesheet, `vw` limits how far the browser's text size enlarges large text. */
 h1 {
-  font-size: 1.5rem;
+  font-size: min(1.5rem, 10vw);
 }
 main {
   flex: 1;

@@ -13,7 +13,7 @@
 }
 #number {
   color: var(--primary);
-  font-size: 2rem;
+  font-size: min(2rem, 11vw);
   line-height: 1.25;
   margin: 4px 0 8px;
   font-weight: 700;

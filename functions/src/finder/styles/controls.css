@@ -13,6 +13,7 @@
   font: inherit;
   font-size: 1.125rem;
   font-weight: 700;
+  text-align: center;
   text-decoration: none;
 }
 .button:active {
@@ -37,7 +38,7 @@
   background: none;
   color: inherit;
   font: inherit;
-  font-size: 1.25rem;
+  font-size: min(1.25rem, 9vw);
 }
 .field:focus {
   border-color: var(--primary);
@@ -61,6 +62,7 @@
   color: var(--warning);
 }
 .notice svg {
+  height: 1.5rem;
   margin-right: 12px;
 }
 .notice b {

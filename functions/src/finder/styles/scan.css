@@ -10,6 +10,7 @@ h2 {
   align-items: center;
   min-height: 48px;
   margin: -8px 0 4px;
+  padding: 8px 0;
 }
 #location input {
   flex: none;

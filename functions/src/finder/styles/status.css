@@ -2,7 +2,7 @@
 @import './controls.css';
 
 h2 {
-  font-size: 1.5rem;
+  font-size: min(1.5rem, 10vw);
 }
 .summary {
   padding: 24px 8px;
@@ -49,7 +49,8 @@ form .button {
 }
 #code,
 .code {
-  font-family: monospace;
+  /* With `monospace` alone, browsers ignore the user's text size. */
+  font-family: 'Roboto Mono', monospace;
   letter-spacing: 2px;
   text-transform: uppercase;
 }
@@ -58,7 +59,7 @@ form .button {
   padding: 16px;
   border: 2px dashed var(--outline);
   border-radius: 16px;
-  font-size: 1.75rem;
+  font-size: min(1.75rem, 11vw);
   font-weight: 700;
   text-align: center;
 }
@@ -81,6 +82,7 @@ li::marker {
   color: var(--onSurfaceVariant);
 }
 .hint svg {
+  height: 1.5rem;
   margin-right: 12px;
   color: var(--primary);
 }
