@@ -1,11 +1,12 @@
+import { createHmac } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import type { Contract } from '@dastak/domain/contract';
-import type { CollectionReference } from 'firebase-admin/firestore';
 import fc from 'fast-check';
 import { z } from 'zod';
 import { seedOwner, seedTag } from '../../dev/demo/seedOwner';
 import { generateClientAddress } from '../support/clientAddress';
 import { createTestServer } from '../support/createTestServer';
+import { dumpFirestore, type DumpedDocument } from '../support/dumpFirestore';
 import { PROPERTY_OPTIONS } from '../support/propertyOptions';
 
 const REQUEST_COUNT = 1000;
@@ -109,18 +110,22 @@ function generateHttpRequest(name: string) {
     }));
 }
 
-/** The path and version of every document, apart from rate limits, which a refusal may count. */
-async function listDocumentVersions(collections: CollectionReference[]): Promise<string[]> {
-  const versions: string[] = [];
-  for (const collection of collections.filter(({ id }) => id !== 'rateLimits')) {
-    for (const { ref, updateTime } of (await collection.get()).docs) {
-      versions.push(
-        `${ref.path}@${updateTime.valueOf()}`,
-        ...(await listDocumentVersions(await ref.listCollections())),
-      );
-    }
-  }
-  return versions;
+/** Every document apart from rate limits, which a refusal may count. */
+async function listDocuments() {
+  const documents = await dumpFirestore(server.dependencies.firestore);
+  return documents.filter(({ collectionName }) => collectionName !== 'rateLimits');
+}
+
+/** Each function's valid credentials, so that a request reaches the parsing of its input. */
+function buildCredentials(path: string, body: string | undefined, idToken: string) {
+  const { CALL_WEBHOOK_SECRET, WHATSAPP_APP_SECRET } = server.dependencies.settings;
+  const signature = createHmac('sha256', WHATSAPP_APP_SECRET)
+    .update(body ?? '')
+    .digest('hex');
+  return {
+    authorization: `Bearer ${path.startsWith('callWebhook') ? CALL_WEBHOOK_SECRET : idToken}`,
+    'x-hub-signature-256': `sha256=${signature}`,
+  };
 }
 
 test('every callable has a contract, so the malformed requests cover it', () => {
@@ -130,15 +135,15 @@ test('every callable has a contract, so the malformed requests cover it', () => 
 });
 
 describe(`${REQUEST_COUNT} seeded malformed requests across all functions`, () => {
-  const failedRequests: object[] = [];
-  let initialVersions: string[];
+  const results: { path: string; method: string; body?: string; status: number }[] = [];
+  let initialDocuments: DumpedDocument[];
 
   beforeAll(async () => {
     const { dependencies } = server;
     const owner = await seedOwner(dependencies);
     await seedTag(dependencies, owner);
     const idToken = await server.getIdToken(owner);
-    initialVersions = await listDocumentVersions(await dependencies.firestore.listCollections());
+    initialDocuments = await listDocuments();
 
     const request = fc.oneof(
       fc.oneof(...contracts.map(generateCallableRequest)),
@@ -148,12 +153,9 @@ describe(`${REQUEST_COUNT} seeded malformed requests across all functions`, () =
       ...PROPERTY_OPTIONS,
       numRuns: REQUEST_COUNT,
     })) {
-      const token = path.startsWith('callWebhook')
-        ? dependencies.settings.CALL_WEBHOOK_SECRET
-        : idToken;
       const headers = {
         'content-type': contentType,
-        authorization: `Bearer ${token}`,
+        ...buildCredentials(path, body, idToken),
         'x-forwarded-for': generateClientAddress(),
       };
       const response = await fetch(server.getUrl(path), {
@@ -163,13 +165,22 @@ describe(`${REQUEST_COUNT} seeded malformed requests across all functions`, () =
         redirect: 'manual',
       });
       await response.arrayBuffer();
-      if (response.status >= 500)
-        failedRequests.push({ path, method, body, status: response.status });
+      results.push({ path, method, body, status: response.status });
     }
   }, 180_000);
 
+  test('reach every callable and HTTP function', () => {
+    expect(new Set(results.map(({ path }) => path.replace(/[/?].*/s, '')))).toEqual(
+      new Set([...listFunctionNames('callableTrigger'), ...listFunctionNames('httpsTrigger')]),
+    );
+  });
+
+  test('pass authentication', () => {
+    expect(results.filter(({ status }) => status === 401)).toEqual([]);
+  });
+
   test('get no server error', () => {
-    expect(failedRequests).toEqual([]);
+    expect(results.filter(({ status }) => status >= 500)).toEqual([]);
   });
 
   test('log no error', () => {
@@ -177,8 +188,6 @@ describe(`${REQUEST_COUNT} seeded malformed requests across all functions`, () =
   });
 
   test('write nothing', async () => {
-    expect(
-      await listDocumentVersions(await server.dependencies.firestore.listCollections()),
-    ).toEqual(initialVersions);
+    expect(await listDocuments()).toEqual(initialDocuments);
   });
 });

@@ -1,9 +1,15 @@
-import type { DocumentData, DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type {
+  DocumentData,
+  DocumentReference,
+  Firestore,
+  Timestamp,
+} from 'firebase-admin/firestore';
 
 export interface DumpedDocument {
   path: string;
   collectionName: string;
   data: DocumentData;
+  updateTime: Timestamp;
 }
 
 /** Every document at every depth, also below a parent document that does not exist. */
@@ -19,6 +25,7 @@ export async function dumpFirestore(
       path: document.ref.path,
       collectionName: collection.id,
       data: document.data(),
+      updateTime: document.updateTime,
     }));
     return [...documents, ...(await Promise.all(references.map(dumpFirestore))).flat()];
   });
