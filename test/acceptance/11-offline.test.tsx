@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { closeApps, press, renderApp } from '../support/app/renderApp';
 import { dependencies, seed } from '../support/app/server';
@@ -63,10 +63,11 @@ test('check 11: the app catches up without a restart when Firestore is back', as
 test('check 11: a write that Firestore never confirms shows a message', async () => {
   const { firebase } = await launchWithTags();
   await press(/Bruno/);
-  await screen.findByRole('switch', { name: /Allow calls/, disabled: false });
+  // Found first, because the app disables it 3 seconds after Firestore stops answering.
+  const callSwitch = await screen.findByRole('switch', { name: /Allow calls/, disabled: false });
   await disableNetwork(firebase.firestore);
 
-  await press(/Allow calls/, 'switch');
+  fireEvent.press(callSwitch);
 
   expect(await screen.findByText(/not saved yet/)).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { messageFormSchema } from '@dastak/domain/scans/messageForm';
 import fc from 'fast-check';
+import { PROPERTY_OPTIONS } from '../support/propertyOptions';
 
 test('text is accepted from 1 to 500 code points', () => {
   fc.assert(
@@ -13,7 +14,7 @@ test('text is accepted from 1 to 500 code points', () => {
         expect(success).toBe(count >= 1 && count <= 500);
       },
     ),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -23,7 +24,7 @@ test('a stored coordinate has at most 2 decimals', () => {
       const { lat } = messageFormSchema.parse({ message: 'Here', lat: String(degrees), lng: '0' });
       expect(String(lat)).toMatch(/^-?\d+(\.\d\d?)?$/);
     }),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });
 

@@ -1,7 +1,6 @@
 import { redactText } from '@dastak/domain/redaction';
 import fc from 'fast-check';
-
-const PROPERTY_OPTIONS = { seed: 6, numRuns: 500 };
+import { PROPERTY_OPTIONS } from '../support/propertyOptions';
 
 test.each([
   '+919123456780',
@@ -47,13 +46,13 @@ test('no digit of a phone number remains, whatever separates its digits', () => 
     fc.property(fc.array(separatedDigit, { minLength: 10, maxLength: 14 }), (digits) => {
       expect(redactText(`to=${digits.join('')}`)).not.toMatch(/\d/);
     }),
-    PROPERTY_OPTIONS,
+    { ...PROPERTY_OPTIONS, numRuns: 500 },
   );
 });
 
 test('no digit of an IPv4 address remains', () => {
   fc.assert(
     fc.property(fc.ipV4(), (address) => redactText(`ip_${address}`) === 'ip_[redacted]'),
-    PROPERTY_OPTIONS,
+    { ...PROPERTY_OPTIONS, numRuns: 500 },
   );
 });

@@ -149,6 +149,7 @@ describe.each(Object.entries(ATTEMPTS))('%s', (name, { outcome }) => {
   });
 });
 
-test('none of the attempts above changed the account', async () => {
+test('no attempt by another owner changes the account', async () => {
+  for (const name of Object.keys(ATTEMPTS)) await attemptCall(name, await seedOwner(dependencies));
   expect(await readAccountDocuments()).toEqual(documentsBefore);
 });

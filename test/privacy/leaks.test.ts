@@ -24,6 +24,8 @@ const FINDER_FUNCTION_NAMES = [
 const OWNER_PHONE = createPhoneSentinel(SENTINEL_VALUES.ownerPhone);
 const FINDER_PHONE = createPhoneSentinel(SENTINEL_VALUES.finderPhone);
 const observations: Observation[] = [];
+/** What the flows produced, apart from the leaks that tests inject later. */
+let flowObservations: Observation[];
 
 /** A refused form comes back to its sender with the typed number in its `phone` field. */
 function removeTypedPhone(status: number, html: string) {
@@ -66,10 +68,11 @@ beforeAll(async () => {
     await runFlow(context);
     await recordServerState();
   }
+  flowObservations = observations.splice(0);
 });
 
 test("the owner's number appears only in its server-only document", () => {
-  expect(findSources(observations, OWNER_PHONE)).toEqual(['ownerPhones']);
+  expect(findSources(flowObservations, OWNER_PHONE)).toEqual(['ownerPhones']);
 });
 
 test.each([
@@ -80,26 +83,26 @@ test.each([
   ["the finder's precise longitude", createCoordinateSentinel(SENTINEL_VALUES.lng)],
   ["the owner's IP address", createIpv4Sentinel(SENTINEL_VALUES.ownerAddress)],
 ])('%s appears nowhere', (_description, sentinel) => {
-  expect(findSources(observations, sentinel)).toEqual([]);
+  expect(findSources(flowObservations, sentinel)).toEqual([]);
 });
 
 test("a contact's number appears only in the contact and in a call in progress", () => {
-  expect(findSources(observations, createPhoneSentinel(SENTINEL_VALUES.contactPhone))).toEqual([
+  expect(findSources(flowObservations, createPhoneSentinel(SENTINEL_VALUES.contactPhone))).toEqual([
     'activeCalls',
     'emergencyContacts',
   ]);
 });
 
 test('the shipping phone appears only in its order', () => {
-  expect(findSources(observations, createPhoneSentinel(SENTINEL_VALUES.shippingPhone))).toEqual([
-    'orders',
-  ]);
+  expect(findSources(flowObservations, createPhoneSentinel(SENTINEL_VALUES.shippingPhone))).toEqual(
+    ['orders'],
+  );
 });
 
 test('the flows wrote no collection that the inventory does not list', () => {
   const otherSources = ['finder response', 'Auth', 'log', 'sms text', 'whatsapp text'];
   expect([...COLLECTION_NAMES, ...otherSources]).toEqual(
-    expect.arrayContaining([...new Set(observations.map(({ source }) => source))]),
+    expect.arrayContaining([...new Set(flowObservations.map(({ source }) => source))]),
   );
 });
 

@@ -1,7 +1,18 @@
 import { readFileSync } from 'node:fs';
-import type { CollectionName } from '@dastak/domain/account/inventory';
+import { DATA_INVENTORY, type CollectionName } from '@dastak/domain/account/inventory';
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, setLogLevel, updateDoc, type Firestore } from 'firebase/firestore';
+import {
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  setLogLevel,
+  updateDoc,
+  where,
+  type Firestore,
+} from 'firebase/firestore';
 import { FIRESTORE_PORT, LOOPBACK_HOST } from '../../dev/addresses';
 import { seedOwner } from '../../dev/demo/seedOwner';
 import { requestDeletion, seedAccount } from '../support/account';
@@ -9,6 +20,8 @@ import { createTestServer } from '../support/createTestServer';
 import { dumpFirestore, type DumpedDocument } from '../support/dumpFirestore';
 
 export type Actor = 'signed out' | 'another owner' | 'the owner';
+
+export const NO_ACCESS = { get: false, list: false, create: false, update: false, delete: false };
 
 /** For each collection that an owner may update, a valid new value of every updatable field. */
 export const VALID_CHANGES: Partial<Record<CollectionName, Record<string, unknown>>> = {
@@ -106,5 +119,35 @@ export function createRulesEnvironment() {
     return isUpdated;
   }
 
-  return { server, state, getSample, tryUpdate };
+  function getReferences(name: CollectionName, actor: Actor) {
+    const reference = doc(state.clients[actor], getSample(name).path);
+    const listQuery =
+      DATA_INVENTORY[name].ownerLink === 'ownerIdField'
+        ? query(reference.parent, where('ownerId', '==', state.ownerId))
+        : reference.parent;
+    return { reference, listQuery };
+  }
+
+  /** The most plausible forgery: a copy of a real document's plain fields. */
+  function copyPlainFields(name: CollectionName) {
+    const entries = Object.entries(getSample(name).data);
+    return Object.fromEntries(
+      entries.filter(([, value]) => value === null || typeof value !== 'object'),
+    );
+  }
+
+  async function probeAccess(name: CollectionName, actor: Actor) {
+    const { reference, listQuery } = getReferences(name, actor);
+    // Where no change is valid, the update is empty, which passes every check of changed fields.
+    const changes = Object.fromEntries(Object.entries(VALID_CHANGES[name] ?? {}).slice(0, 1));
+    return {
+      get: await isAllowed(getDoc(reference)),
+      list: await isAllowed(getDocs(listQuery)),
+      create: await isAllowed(setDoc(doc(reference.parent), copyPlainFields(name))),
+      update: await tryUpdate(name, changes, actor),
+      delete: await isAllowed(deleteDoc(reference)),
+    };
+  }
+
+  return { server, state, getSample, tryUpdate, copyPlainFields, probeAccess };
 }

@@ -5,6 +5,7 @@ import {
 } from '@dastak/domain/account/contracts';
 import { requestCodeContract } from '@dastak/domain/auth/contracts';
 import { claimStickerContract } from '@dastak/domain/stickers/contracts';
+import { seedContact } from '../../dev/demo/seedCallDemo';
 import {
   generatePhone,
   seedOwner,
@@ -18,7 +19,6 @@ import { seedVaultDocument } from '../../dev/demo/seedVaultDocument';
 import { simulateCall } from '../../dev/fakes/simulateCall';
 import { getDeletionCollection } from '../../functions/src/account/accountDeletions';
 import { openProxySession } from '../../functions/src/calls/openProxySession';
-import { getContactCollection } from '../../functions/src/contacts/emergencyContacts';
 import { getCollection, getOwnerCollection } from '../../functions/src/platform/firestore';
 import { buildCleanup, getCleanupReference } from '../../functions/src/vault/fileCleanups';
 import { generateClientAddress } from './clientAddress';
@@ -77,19 +77,15 @@ async function seedVault(server: TestServer, owner: SeededOwner) {
 export async function seedAccount(server: TestServer) {
   const { dependencies } = server;
   const owner = await seedOwner(dependencies, { displayName: 'Asha', pushToken: randomUUID() });
-  const { ownerId } = owner;
   const tag = await seedTag(dependencies, owner);
-  const contactId = randomUUID();
-  await getContactCollection(dependencies, ownerId)
-    .doc(contactId)
-    .create({ ownerId, name: 'Ravi', phone: generatePhone(), priority: 1 });
+  const contact = await seedContact(dependencies, owner, { name: 'Ravi' });
   const session = await openSession(server, tag);
   await simulateCall(dependencies.settings, { ...session, answeredBy: 0 });
   await server.call(requestCodeContract, { phone: owner.phone });
   return {
     owner,
     tag,
-    contactId,
+    contactId: contact.id,
     session,
     eventId: await seedDeliveredMessage(server, tag),
     ...(await seedVault(server, owner)),

@@ -10,6 +10,7 @@ import { renderWhatsApp } from '../../../dev/fakes/createFakeMessagingGateway';
 import { DEVELOPMENT_SETTINGS } from '../../../dev/settings';
 import { createMessagingGateway } from '../../../functions/src/gateways/createMessagingGateway';
 import { getTemplateParameters } from '../../../functions/src/gateways/whatsAppTemplates';
+import { PROPERTY_OPTIONS } from '../../support/propertyOptions';
 
 const ALERT: Alert = {
   kind: 'message',
@@ -113,7 +114,7 @@ test('no text gives a parameter that the API refuses', () => {
       const [, parameter] = getTemplateParameters({ ...ALERT, detail });
       expect(parameter).not.toMatch(/^$|[\n\t]| {5}|\p{Cs}/u);
     }),
-    { seed: 7 },
+    PROPERTY_OPTIONS,
   );
 });
 

@@ -92,6 +92,7 @@ describe('faulty delivery', () => {
   test('concurrent copies of the first request count as one call', async () => {
     const { owner, numbers } = await seedSession();
     const call = createManualCall(numbers);
+    // A session allows 5 dials, so the sixth copy would be refused if each were counted.
     const instructions = await Promise.all(Array.from({ length: 6 }, () => call.sendRoute(0)));
     expect(instructions).toMatchObject(Array(6).fill({ number: owner.phone }));
   });

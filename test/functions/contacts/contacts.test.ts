@@ -57,7 +57,7 @@ test('the SMS shows the masked number of an owner without a name', async () => {
   expect(server.getMessagesTo(phone)[0]!.text).toContain(maskPhoneNumber(owner.phone));
 });
 
-test.each(['reject', 'permanentFailure'] as const)(
+test.each(['reject', 'hang', 'permanentFailure'] as const)(
   'the SMS fault %s keeps the contact and is reported',
   async (fault) => {
     const owner = await seedOwner(dependencies);

@@ -3,7 +3,6 @@ import {
   parseOrderNumber,
   parseTagCodes,
 } from '../../../functions/src/operator/argumentParsers';
-import { describeProject } from '../../../functions/src/operator/openProject';
 
 test.each([
   '7KQ4M2XD 0A1B2C3D',
@@ -30,12 +29,4 @@ test('a count may have a thousands separator', () => {
 
 test.each(['0', '20001', '1.5', '1e3', 'ten'])('the count "%s" is refused', (input) => {
   expect(() => createCountParser(20_000)(input)).toThrow('from 1 to 20000');
-});
-
-test('a project without an emulator is described as live', () => {
-  expect(describeProject('dastak-shop', undefined)).toBe('dastak-shop (live)');
-});
-
-test('a demo project without an emulator is refused', () => {
-  expect(() => describeProject('demo-dastak', undefined)).toThrow('FIRESTORE_EMULATOR_HOST');
 });

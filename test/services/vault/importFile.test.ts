@@ -99,8 +99,10 @@ test('a PDF that reports more than 10 MB is refused before it is copied', async 
 test('a PDF of unreported size over 10 MB is refused before it is read', async () => {
   const { device, fileSystem } = createImporter();
   jest.spyOn(fileSystem, 'getSizeBytes').mockResolvedValue(MAX_FILE_BYTES + 1);
+  const readBase64 = jest.spyOn(fileSystem, 'readBase64');
 
   await expect(importFile(device, 'pdf')).rejects.toMatchObject({ code: 'vaultFileTooLarge' });
+  expect(readBase64).not.toHaveBeenCalledWith(expect.stringMatching(/^\/cache\//));
 });
 
 test('a failed clean-up is reported and does not lose the imported file', async () => {

@@ -7,6 +7,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// Hermes has no Intl.Segmenter, so a screen that uses it must fail here too.
+Reflect.deleteProperty(Intl, 'Segmenter');
+
 // Firestore's React Native build uses XMLHttpRequest. xhr2 rejects an empty string as a body.
 const NodeXMLHttpRequest = jest.requireActual('xhr2');
 // The emulator sometimes resets a reused connection, and Firestore then delays a write by 5 s or more.
