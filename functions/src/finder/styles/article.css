@@ -46,6 +46,9 @@ summary {
 summary::-webkit-details-marker {
   display: none;
 }
+summary svg {
+  margin-left: 12px;
+}
 [open] summary svg {
   transform: scaleY(-1);
 }

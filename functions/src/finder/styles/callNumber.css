@@ -13,6 +13,8 @@
 }
 #number {
   color: var(--primary);
+  /* The first size is for browsers without `min()`. */
+  font-size: 2rem;
   font-size: min(2rem, 11vw);
   line-height: 1.25;
   margin: 4px 0 8px;

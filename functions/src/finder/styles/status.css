@@ -64,7 +64,7 @@ form .button {
   text-align: center;
 }
 ol {
-  padding: 8px 16px 8px 2.5em;
+  padding: 8px 16px 8px calc(16px + 1.4em);
   border-radius: 16px;
   background: var(--surfaceVariant);
   font-size: 1.125rem;
