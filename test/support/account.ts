@@ -7,7 +7,6 @@ import { requestCodeContract } from '@dastak/domain/auth/contracts';
 import { claimStickerContract } from '@dastak/domain/stickers/contracts';
 import { seedContact } from '../../dev/demo/seedCallDemo';
 import {
-  generatePhone,
   seedOwner,
   seedScanEvent,
   seedTag,
@@ -16,26 +15,12 @@ import {
 } from '../../dev/demo/seedOwner';
 import { advanceOrder, seedOrder, seedProducts } from '../../dev/demo/seedShopDemo';
 import { seedVaultDocument } from '../../dev/demo/seedVaultDocument';
-import { simulateCall } from '../../dev/fakes/simulateCall';
 import { getDeletionCollection } from '../../functions/src/account/accountDeletions';
-import { openProxySession } from '../../functions/src/calls/openProxySession';
 import { getCollection, getOwnerCollection } from '../../functions/src/platform/firestore';
 import { buildCleanup, getCleanupReference } from '../../functions/src/vault/fileCleanups';
-import { generateClientAddress } from './clientAddress';
+import { createCallHelpers } from './callHelpers';
 import type { TestServer } from './createTestServer';
 import { unlockDocument } from './vault';
-
-/** Returns the `from` and `to` of a call that the new session admits. */
-export async function openSession({ dependencies }: TestServer, tag: SeededTag) {
-  const callerPhone = generatePhone();
-  const { proxyNumber } = await openProxySession(dependencies, {
-    ownerId: tag.ownerId,
-    tagId: tag.id,
-    callerPhone,
-    clientAddress: generateClientAddress(),
-  });
-  return { from: callerPhone, to: proxyNumber };
-}
 
 async function buySticker(server: TestServer, owner: SeededOwner) {
   const { dependencies } = server;
@@ -79,8 +64,9 @@ export async function seedAccount(server: TestServer) {
   const owner = await seedOwner(dependencies, { displayName: 'Asha', pushToken: randomUUID() });
   const tag = await seedTag(dependencies, owner);
   const contact = await seedContact(dependencies, owner, { name: 'Ravi' });
-  const session = await openSession(server, tag);
-  await simulateCall(dependencies.settings, { ...session, answeredBy: 0 });
+  const { openSession, dialNumber } = createCallHelpers(dependencies);
+  const session = await openSession(tag);
+  await dialNumber(session, { answeredBy: 0 });
   await server.call(requestCodeContract, { phone: owner.phone });
   return {
     owner,
