@@ -2,7 +2,7 @@ import { useEffect, useMemo, type ComponentType, type ReactElement } from 'react
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
+import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DependencyContext, SessionContext } from '@/hooks/useAppContext';
 import { createI18n } from '@/locales/createI18n';
@@ -16,13 +16,14 @@ import { SessionRouter } from './SessionRouter';
 function ThemedApp(): ReactElement {
   const isDark = useColorScheme() === 'dark';
   const theme = useMemo(() => createTheme(isDark), [isDark]);
+  // `PaperProvider` would add a second copy of the icon font to the release bundles.
   return (
-    <PaperProvider theme={theme}>
+    <ThemeProvider theme={theme}>
       <StatusBar barStyle="light-content" />
       <ErrorBoundary>
         <SessionRouter />
       </ErrorBoundary>
-    </PaperProvider>
+    </ThemeProvider>
   );
 }
 

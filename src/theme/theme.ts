@@ -1,11 +1,5 @@
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '@dastak/domain/palette';
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-  configureFonts,
-  useTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import { DefaultTheme, configureFonts, useTheme, type MD3Theme } from 'react-native-paper';
 
 export const SPACING = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 export const RADIUS = { control: 12, card: 16, full: 999 } as const;
@@ -41,7 +35,7 @@ export const TONE_ROLES: Record<Tone, { text: ColorRole; container: ColorRole }>
 };
 
 function createFonts(): MD3Theme['fonts'] {
-  const { fontFamily } = MD3LightTheme.fonts.bodyLarge;
+  const { fontFamily } = DefaultTheme.fonts.bodyLarge;
   const variants = Object.entries(TYPE_SCALE).map(
     ([variant, [fontSize, lineHeight, fontWeight]]) =>
       [
@@ -59,13 +53,13 @@ function createFonts(): MD3Theme['fonts'] {
 }
 
 export function createTheme(isDark: boolean): AppTheme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: createFonts(),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...palette,
       surface: isDark ? palette.surfaceVariant : palette.background,
       onBackground: palette.onSurface,
