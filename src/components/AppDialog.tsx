@@ -1,21 +1,78 @@
 import { usePreventRemove, useNavigation, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SPACING, useAppTheme } from '@/theme/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { MAX_FONT_SCALE, RADIUS, SPACING, useAppTheme } from '@/theme/theme';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
+import { PinnedArea } from './PinnedArea';
 
 interface AppDialogProps extends PropsWithChildren {
   title: string;
   body?: string;
+  buttons: ReactNode;
   onDismiss: () => void;
 }
 
-/** Visible while it is mounted. `children` are its choices. */
-export function AppDialog({ title, body, onDismiss, children }: AppDialogProps): ReactElement {
+/** The title, body and `children` scroll above `buttons`, with a divider while they overflow. */
+function DialogSurface({
+  title,
+  body,
+  buttons,
+  children,
+}: Omit<AppDialogProps, 'onDismiss'>): ReactElement {
+  const { colors } = useAppTheme();
+  const inset = useHasLargeText() ? SPACING.md : SPACING.lg;
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The two heights are rounded to pixels separately.
+  const isOverflowing = contentHeight - viewportHeight > 1;
+  return (
+    <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
+      <ScrollView
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        contentContainerStyle={[styles.content, { paddingTop: inset, paddingHorizontal: inset }]}
+      >
+        <AppText
+          role="heading"
+          variant="headlineSmall"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.pinned}
+        >
+          {title}
+        </AppText>
+        {body !== undefined && <AppText color="onSurfaceVariant">{body}</AppText>}
+        {children ? <View style={styles.details}>{children}</View> : null}
+      </ScrollView>
+      <PinnedArea
+        style={[
+          styles.buttons,
+          {
+            paddingBottom: inset,
+            paddingHorizontal: inset,
+            borderColor: isOverflowing ? colors.outline : 'transparent',
+          },
+        ]}
+      >
+        {buttons}
+      </PinnedArea>
+    </View>
+  );
+}
+
+/** Visible while it is mounted. */
+export function AppDialog({ onDismiss, ...surfaceProps }: AppDialogProps): ReactElement {
   const { colors } = useAppTheme();
   const { top, bottom } = useSafeAreaInsets();
   const animationType = useReducedMotion() ? 'none' : 'fade';
@@ -47,22 +104,13 @@ export function AppDialog({ title, body, onDismiss, children }: AppDialogProps):
           style={StyleSheet.absoluteFill}
           onPress={onDismiss}
         />
-        <ScrollView
-          style={[styles.dialog, { backgroundColor: colors.surface }]}
-          contentContainerStyle={styles.content}
-        >
-          <AppText role="heading" variant="headlineSmall">
-            {title}
-          </AppText>
-          {body !== undefined && <AppText color="onSurfaceVariant">{body}</AppText>}
-          <View style={styles.choices}>{children}</View>
-        </ScrollView>
+        <DialogSurface {...surfaceProps} />
       </View>
     </Modal>
   );
 }
 
-export interface ConfirmDialogProps extends Omit<AppDialogProps, 'children'> {
+export interface ConfirmDialogProps extends Omit<AppDialogProps, 'children' | 'buttons'> {
   confirmLabel: string;
   onConfirm: () => void;
   cancelLabel?: string;
@@ -79,19 +127,24 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <AppDialog {...props}>
-      <ActionButton
-        variant="tonal"
-        label={cancelLabel ?? t('common.cancel')}
-        onPress={props.onDismiss}
-      />
-      <ActionButton
-        variant="destructive"
-        label={confirmLabel}
-        onPress={onConfirm}
-        isBusy={isBusy}
-      />
-    </AppDialog>
+    <AppDialog
+      {...props}
+      buttons={
+        <>
+          <ActionButton
+            variant="tonal"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={props.onDismiss}
+          />
+          <ActionButton
+            variant="destructive"
+            label={confirmLabel}
+            onPress={onConfirm}
+            isBusy={isBusy}
+          />
+        </>
+      }
+    />
   );
 }
 
@@ -120,12 +173,14 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
 const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACING.md },
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '100%',
     maxWidth: 430,
     alignSelf: 'center',
     borderRadius: RADIUS.card,
+    overflow: 'hidden',
   },
-  content: { padding: SPACING.lg, gap: SPACING.sm },
-  choices: { gap: SPACING.sm, marginTop: SPACING.md },
+  content: { paddingBottom: SPACING.sm, gap: SPACING.sm },
+  details: { marginTop: SPACING.sm },
+  buttons: { borderTopWidth: 1, paddingTop: SPACING.md, gap: SPACING.sm },
 });

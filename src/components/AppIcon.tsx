@@ -4,6 +4,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   ICON_SIZE,
+  MAX_FONT_SCALE,
   RADIUS,
   TONE_ROLES,
   useAppTheme,
@@ -36,6 +37,20 @@ export function AppIcon({
 }: AppIconProps): ReactElement {
   return (
     <MaterialDesignIcons aria-hidden name={name} size={size} color={useAppTheme().colors[color]} />
+  );
+}
+
+/** A small icon within a line of text, which it grows with. */
+export function InlineIcon({ name, color }: { name: IconName; color: ColorRole }): ReactElement {
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      allowFontScaling
+      maxFontSizeMultiplier={MAX_FONT_SCALE.pinned}
+      name={name}
+      size={ICON_SIZE.chip}
+      color={useAppTheme().colors[color]}
+    />
   );
 }
 

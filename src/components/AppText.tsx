@@ -1,15 +1,14 @@
 import { Children, type ReactElement } from 'react';
 import type { TextProps } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useAppTheme, type ColorRole, type TextVariant } from '@/theme/theme';
+import { MAX_FONT_SIZE, useAppTheme, type ColorRole, type TextVariant } from '@/theme/theme';
+import { useMaxFontScale } from './PinnedArea';
 
 const DEVANAGARI = /[\u0900-\u097f]/;
 /** Devanagari marks are clipped below this ratio of line height to font size. */
 const MIN_DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
-/** The font scale enlarges a headline only to this size, above which long words break. */
-const MAX_HEADLINE_FONT_SIZE = 40;
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorRole;
   isCentered?: boolean;
@@ -25,15 +24,14 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const { colors, fonts } = useAppTheme();
   const { fontSize, lineHeight } = fonts[variant];
+  const maxFontScale = useMaxFontScale();
   // The text decides, not the app's language: a label or message can be in either script.
   const hasDevanagari = Children.toArray(children).some(
     (child) => typeof child === 'string' && DEVANAGARI.test(child),
   );
   return (
     <Text
-      maxFontSizeMultiplier={
-        variant.startsWith('headline') ? MAX_HEADLINE_FONT_SIZE / fontSize : undefined
-      }
+      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_FONT_SIZE.text / fontSize)}
       {...props}
       variant={variant}
       style={[

@@ -1,6 +1,8 @@
 import { Children, Fragment, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { RADIUS, SPACING, TONE_ROLES, useAppTheme, type Tone } from '@/theme/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { ICON_SIZE, RADIUS, SPACING, TONE_ROLES, useAppTheme, type Tone } from '@/theme/theme';
+import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 
 export function RowDivider(): ReactElement {
@@ -36,10 +38,35 @@ export function Panel({
   return <View style={[styles.panel, { backgroundColor }, style]}>{children}</View>;
 }
 
-export function Section({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+interface PanelHeadingProps {
+  title: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+export function PanelHeading({ title, icon, tone }: PanelHeadingProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const color = TONE_ROLES[tone].text;
+  return (
+    <View style={styles.heading}>
+      {!hasLargeText && <AppIcon name={icon} color={color} size={ICON_SIZE.tile} />}
+      <AppText role="heading" aria-live="polite" variant="titleLarge" color={color}>
+        {title}
+      </AppText>
+    </View>
+  );
+}
+
+interface SectionProps extends PropsWithChildren {
+  title: string;
+  /** A larger title, which stands out from the bold labels of a form. */
+  isForm?: boolean;
+}
+
+export function Section({ title, isForm, children }: SectionProps): ReactElement {
   return (
     <View style={styles.section}>
-      <AppText role="heading" variant="titleMedium">
+      <AppText role="heading" variant={isForm ? 'titleLarge' : 'titleMedium'}>
         {title}
       </AppText>
       {children}
@@ -51,5 +78,6 @@ const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
   divider: { height: 1 },
   panel: { borderRadius: RADIUS.card, padding: SPACING.md, gap: SPACING.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   section: { gap: SPACING.sm },
 });

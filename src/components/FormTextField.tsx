@@ -15,9 +15,11 @@ import {
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
-import { RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
+import { MAX_FONT_SIZE, RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
 import { AppText } from './AppText';
 import { useScrollIntoView } from './ScrollContent';
+
+const VALUE_FONT_SIZE = 20;
 
 interface FieldLayoutProps extends PropsWithChildren {
   label: string;
@@ -105,6 +107,7 @@ export function FormTextField<Values extends FieldValues, Output>({
             setIsFocused(false);
             field.onBlur();
           }}
+          maxFontSizeMultiplier={MAX_FONT_SIZE.field / VALUE_FONT_SIZE}
           placeholderTextColor={colors.hint}
           keyboardAppearance={dark ? 'dark' : 'light'}
           style={[
@@ -136,7 +139,7 @@ const styles = StyleSheet.create({
   field: { gap: 6 },
   line: { flexDirection: 'row', gap: SPACING.sm },
   prefix: { borderRadius: RADIUS.control, paddingHorizontal: SPACING.md, justifyContent: 'center' },
-  value: { fontSize: 20 },
+  value: { fontSize: VALUE_FONT_SIZE },
   input: {
     flex: 1,
     minWidth: 0,

@@ -45,7 +45,7 @@ export function InlineNotice({
   const roles = TONE_ROLES[tone];
   const hasLargeText = useHasLargeText();
   // Only an untitled strip leaves room for its action beside the text.
-  const isStacked = !isStrip || title !== undefined || hasLargeText;
+  const isStacked = !isStrip || title !== undefined;
   return (
     <View
       role="alert"
@@ -57,7 +57,7 @@ export function InlineNotice({
         { backgroundColor: useAppTheme().colors[roles.container] },
       ]}
     >
-      <View style={[styles.message, !isStacked && styles.fill]}>
+      <View style={[styles.message, !isStacked && styles.inlineMessage]}>
         {!hasLargeText && <AppIcon name={icon} color={roles.text} />}
         <View style={styles.fill}>
           {title !== undefined && (
@@ -75,8 +75,7 @@ export function InlineNotice({
           onPress={action.onPress}
           style={[
             styles.action,
-            isStacked && styles.stackedAction,
-            isStacked && !hasLargeText && styles.indented,
+            isStacked && (hasLargeText ? styles.largeStackedAction : styles.stackedAction),
           ]}
         >
           <AppText variant="labelLarge" color={roles.text} style={styles.actionLabel}>
@@ -93,10 +92,11 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   rounded: { borderRadius: RADIUS.control },
   message: { flexDirection: 'row', gap: ICON_GAP, paddingVertical: 12 },
+  inlineMessage: { flex: 1, alignItems: 'center' },
   fill: { flex: 1 },
-  action: { minHeight: TARGET_SIZE.control, justifyContent: 'center' },
+  action: { minWidth: SPACING.xxl, minHeight: TARGET_SIZE.control, justifyContent: 'center' },
   // The target overlaps the message's padding, which keeps its label close to the text.
-  stackedAction: { marginTop: -20 },
-  indented: { paddingLeft: ICON_SIZE.row + ICON_GAP },
+  stackedAction: { marginTop: -20, paddingLeft: ICON_SIZE.row + ICON_GAP },
+  largeStackedAction: { marginTop: -SPACING.sm, paddingBottom: SPACING.md },
   actionLabel: { textDecorationLine: 'underline' },
 });

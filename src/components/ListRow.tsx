@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
@@ -7,15 +7,17 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { PressableArea } from './PressableArea';
 
-interface RowContentProps extends PropsWithChildren {
+interface RowContentProps {
   title: string;
   subtitle?: string;
   /** A small icon before a plain title. */
   icon?: IconName;
   /** An icon in a tile before a bold title. */
   tileIcon?: IconName;
-  /** Beside the title; it wraps below a long one. */
-  badge?: ReactNode;
+  /** A subtitle of several lines gets a bold title, with `icon` beside that title. */
+  hasLongSubtitle?: boolean;
+  /** A `StatusChip`, which goes below the subtitle. */
+  chip?: ReactElement;
   trailing?: ReactNode;
   isDisabled?: boolean;
 }
@@ -25,38 +27,47 @@ function RowContent({
   subtitle,
   icon,
   tileIcon,
-  badge,
+  hasLongSubtitle,
+  chip,
   trailing,
   isDisabled,
-  children,
 }: RowContentProps): ReactElement {
   const hasLargeText = useHasLargeText();
+  const plainTitleVariant = hasLongSubtitle ? 'titleMedium' : 'bodyLarge';
   return (
     <>
-      {icon && !hasLargeText && <AppIcon name={icon} color={isDisabled ? 'hint' : 'primary'} />}
+      {icon && !hasLargeText && (
+        <View style={hasLongSubtitle && styles.topIcon}>
+          <AppIcon name={icon} color={isDisabled ? 'hint' : 'primary'} />
+        </View>
+      )}
       {tileIcon && !hasLargeText && (
         <IconTile name={tileIcon} tone={isDisabled ? 'neutral' : 'primary'} />
       )}
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <AppText
-            variant={tileIcon ? 'titleLarge' : 'bodyLarge'}
-            color={isDisabled ? 'hint' : 'onSurface'}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
-          {badge}
-        </View>
+        <AppText
+          variant={tileIcon ? 'titleLarge' : plainTitleVariant}
+          color={isDisabled ? 'hint' : 'onSurface'}
+        >
+          {title}
+        </AppText>
         {subtitle !== undefined && (
-          <AppText variant="bodyMedium" color="onSurfaceVariant">
+          <AppText variant="bodyMedium" color={isDisabled ? 'hint' : 'onSurfaceVariant'}>
             {subtitle}
           </AppText>
         )}
-        {children}
+        {chip && <View style={styles.chip}>{chip}</View>}
       </View>
       {trailing}
     </>
+  );
+}
+
+export function RowChevron({ isDisabled }: { isDisabled?: boolean }): ReactElement {
+  return (
+    <View style={styles.chevron}>
+      <AppIcon name="chevron-right" color={isDisabled ? 'hint' : 'primary'} />
+    </View>
   );
 }
 
@@ -74,10 +85,7 @@ export function ListRow({
   }
   return (
     <PressableArea onPress={onPress} disabled={props.isDisabled} style={styles.row}>
-      <RowContent
-        trailing={<AppIcon name="chevron-right" color={props.isDisabled ? 'hint' : 'primary'} />}
-        {...props}
-      />
+      <RowContent trailing={<RowChevron isDisabled={props.isDisabled} />} {...props} />
     </PressableArea>
   );
 }
@@ -168,15 +176,10 @@ const styles = StyleSheet.create({
     gap: 12,
   },
   texts: { flex: 1, gap: 2 },
-  title: { maxWidth: '100%' },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-    rowGap: SPACING.xs,
-  },
+  chip: { marginTop: SPACING.xs },
+  topIcon: { alignSelf: 'flex-start', marginTop: 2 },
+  // The glyph fills only the middle third of its box.
+  chevron: { marginHorizontal: -SPACING.sm },
   track: {
     width: 52,
     height: 32,

@@ -6,10 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import type { CodeEntry } from '@/hooks/useCodeEntry';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
+import { MAX_FONT_SCALE, RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
 import { ActionButton } from './ActionButton';
 import { FieldLayout } from './FormTextField';
-import { MAX_BAR_FONT_SCALE } from './ScreenHeader';
 import { useScrollIntoView } from './ScrollContent';
 
 function ResendButton({ entry }: { entry: CodeEntry }): ReactElement {
@@ -48,7 +47,7 @@ export function OneTimeCodeField({ entry }: { entry: CodeEntry }): ReactElement 
           ref={inputRef}
           numberOfDigits={CODE_LENGTH}
           focusColor={colors.primary}
-          textProps={{ maxFontSizeMultiplier: MAX_BAR_FONT_SCALE }}
+          textProps={{ maxFontSizeMultiplier: MAX_FONT_SCALE.bar }}
           textInputProps={{
             'aria-label': t('common.codeLabel'),
             maxLength: undefined,

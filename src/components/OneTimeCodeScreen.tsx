@@ -4,6 +4,7 @@ import type { CodeEntry } from '@/hooks/useCodeEntry';
 import type { ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
 import { FormScreen, type FormScreenProps } from './FormScreen';
+import { NumberText } from './NumberText';
 import { OneTimeCodeField } from './OneTimeCodeField';
 
 interface OneTimeCodeScreenProps extends Omit<FormScreenProps, 'submitButton' | 'hasChanges'> {
@@ -30,7 +31,7 @@ export function OneTimeCodeScreen({
     >
       <View>
         <AppText color="onSurfaceVariant">{sentToText}</AppText>
-        <AppText variant="headlineSmall">{phone}</AppText>
+        <NumberText variant="headlineSmall">{phone}</NumberText>
       </View>
       <OneTimeCodeField entry={entry} />
       {children}

@@ -10,9 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useDependencies, useLanguage } from '@/hooks/useAppContext';
-import { RADIUS, SPACING, useAppTheme } from '@/theme/theme';
+import { MAX_FONT_SCALE, RADIUS, SPACING, useAppTheme } from '@/theme/theme';
 import { AppText } from './AppText';
-import { MAX_BAR_FONT_SCALE } from './ScreenHeader';
 
 const QR_SIZE = 174;
 
@@ -47,7 +46,7 @@ export function QrCodeCard({ tagCode }: { tagCode: string }): ReactElement {
         selectable
         variant="headlineMedium"
         color="onBrand"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
         style={TAG_CODE_STYLE}
       >
         {formatTagCode(tagCode)}

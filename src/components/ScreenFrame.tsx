@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOffline } from '@/hooks/useAppContext';
 import { SPACING, useAppTheme } from '@/theme/theme';
 import { InlineNotice } from './InlineNotice';
+import { PinnedArea } from './PinnedArea';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SessionNotice } from './SessionNotice';
 
@@ -33,7 +34,7 @@ export function ScreenBody({ footer, hasTabBar, isForm, children }: ScreenBodyPr
         <View style={styles.fill}>{children}</View>
         <SessionNotice />
         {footer ? (
-          <View
+          <PinnedArea
             style={[
               styles.footer,
               isForm && styles.formFooter,
@@ -41,7 +42,7 @@ export function ScreenBody({ footer, hasTabBar, isForm, children }: ScreenBodyPr
             ]}
           >
             {footer}
-          </View>
+          </PinnedArea>
         ) : null}
       </KeyboardAvoidingView>
     </View>
@@ -66,13 +67,15 @@ export function ScreenFrame({
     <ScreenBody footer={footer} isForm={isForm} hasTabBar={headerProps.tabIcon !== undefined}>
       <ScreenHeader {...headerProps} />
       {isOffline && (
-        <InlineNotice
-          isStrip
-          tone="warning"
-          icon="cloud-off-outline"
-          title={t('common.offline')}
-          text={offlineHint ?? t('common.offlineHint')}
-        />
+        <PinnedArea>
+          <InlineNotice
+            isStrip
+            tone="warning"
+            icon="cloud-off-outline"
+            title={t('common.offline')}
+            text={offlineHint ?? t('common.offlineHint')}
+          />
+        </PinnedArea>
       )}
       {children}
     </ScreenBody>

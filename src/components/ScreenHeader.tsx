@@ -3,13 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ICON_SIZE, RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
+import {
+  ICON_SIZE,
+  MAX_FONT_SCALE,
+  RADIUS,
+  SPACING,
+  TARGET_SIZE,
+  useAppTheme,
+} from '@/theme/theme';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { PressableArea } from './PressableArea';
 
-/** The header and tab bar never scroll away, so their text grows less than the content's. */
-export const MAX_BAR_FONT_SCALE = 1.2;
+/** A longer title, such as a tag's label, takes two lines and so a smaller font. */
+const MAX_SHORT_TITLE_LENGTH = 22;
 
 interface HeaderButtonProps {
   label: string;
@@ -41,7 +48,7 @@ export function HeaderButton({
     >
       {icon && <AppIcon name={icon} color="onHeader" />}
       {!isLabelHidden && (
-        <AppText variant="titleMedium" color="onHeader" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <AppText variant="titleMedium" color="onHeader" maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
           {label}
         </AppText>
       )}
@@ -62,7 +69,7 @@ export function ScreenHeader({ title, tabIcon, action }: ScreenHeaderProps): Rea
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   return (
-    <View testID="screen-header" style={{ backgroundColor: colors.header, paddingTop: top }}>
+    <View style={{ backgroundColor: colors.header, paddingTop: top }}>
       <View style={styles.bar}>
         {tabIcon ? (
           <View style={styles.leading}>
@@ -79,10 +86,10 @@ export function ScreenHeader({ title, tabIcon, action }: ScreenHeaderProps): Rea
         )}
         <AppText
           role="heading"
-          variant="headlineSmall"
+          variant={title.length > MAX_SHORT_TITLE_LENGTH ? 'titleLarge' : 'headlineSmall'}
           color="onHeader"
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
           style={styles.title}
         >
           {title}
@@ -99,7 +106,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: SPACING.md,
-    paddingVertical: SPACING.xs,
+    paddingVertical: 6,
   },
   leading: {
     width: TARGET_SIZE.control,

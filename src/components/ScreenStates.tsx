@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { LiveList } from '@/hooks/useLiveList';
 import {
   ICON_SIZE,
@@ -12,7 +13,7 @@ import {
   type Tone,
 } from '@/theme/theme';
 import { ActionButton } from './ActionButton';
-import { AppIcon, type IconName } from './AppIcon';
+import { AppIcon, IconTile, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { ScrollContent } from './ScrollContent';
 
@@ -25,7 +26,7 @@ interface EmptyStateProps extends PropsWithChildren {
   tone?: Tone;
 }
 
-/** Fills the screen and scrolls. `children` are the next actions. */
+/** Centred in the screen, and scrolls when it is taller. `children` are the next actions. */
 export function EmptyState({
   icon,
   title,
@@ -34,20 +35,28 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { text, container } = TONE_ROLES[tone];
+  const backgroundColor = useAppTheme().colors[container];
+  const hasLargeText = useHasLargeText();
   return (
     <ScrollContent>
-      <View style={styles.message}>
-        <View style={[styles.disc, { backgroundColor: useAppTheme().colors[container] }]}>
-          <AppIcon name={icon} color={text} size={ICON_SIZE.emptyState} />
+      <View style={styles.centered}>
+        <View style={styles.message}>
+          {hasLargeText ? (
+            <IconTile name={icon} tone={tone} />
+          ) : (
+            <View style={[styles.disc, { backgroundColor }]}>
+              <AppIcon name={icon} color={text} size={ICON_SIZE.emptyState} />
+            </View>
+          )}
+          <AppText role="heading" variant="headlineMedium" isCentered>
+            {title}
+          </AppText>
+          <AppText color="onSurfaceVariant" isCentered>
+            {body}
+          </AppText>
         </View>
-        <AppText role="heading" variant="headlineMedium" isCentered>
-          {title}
-        </AppText>
-        <AppText color="onSurfaceVariant" isCentered>
-          {body}
-        </AppText>
+        {children}
       </View>
-      {children}
     </ScrollContent>
   );
 }
@@ -114,7 +123,8 @@ export function PendingListState({
 }
 
 const styles = StyleSheet.create({
-  message: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.sm, paddingTop: SPACING.lg },
+  centered: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md, paddingBottom: SPACING.md },
+  message: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.sm },
   disc: {
     width: 120,
     height: 120,

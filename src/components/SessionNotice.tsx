@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSession, useSessionStore } from '@/hooks/useAppContext';
 import { InlineNotice } from './InlineNotice';
+import { PinnedArea } from './PinnedArea';
 
 const SUCCESS_DURATION_MS = 3000;
 /** An error or an undo action needs time to read and reach. */
@@ -30,11 +31,13 @@ export function SessionNotice(): ReactElement | null {
     action?.onPress();
   }
   return (
-    <InlineNotice
-      isStrip
-      tone={notice.tone}
-      text={notice.text}
-      action={action && { label: action.label, onPress: runAction }}
-    />
+    <PinnedArea>
+      <InlineNotice
+        isStrip
+        tone={notice.tone}
+        text={notice.text}
+        action={action && { label: action.label, onPress: runAction }}
+      />
+    </PinnedArea>
   );
 }

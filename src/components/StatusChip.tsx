@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ICON_SIZE, RADIUS, SPACING, TONE_ROLES, useAppTheme, type Tone } from '@/theme/theme';
-import { AppIcon, type IconName } from './AppIcon';
+import { RADIUS, SPACING, TONE_ROLES, useAppTheme, type Tone } from '@/theme/theme';
+import { InlineIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 
 export function StatusChip({
@@ -16,7 +16,7 @@ export function StatusChip({
   const { text, container } = TONE_ROLES[tone];
   return (
     <View style={[styles.chip, { backgroundColor: useAppTheme().colors[container] }]}>
-      <AppIcon name={icon} color={text} size={ICON_SIZE.chip} />
+      <InlineIcon name={icon} color={text} />
       <AppText variant="bodyMedium" color={text} style={styles.label}>
         {label}
       </AppText>
@@ -30,9 +30,10 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: 6,
     paddingVertical: 2,
-    paddingHorizontal: SPACING.sm,
+    paddingLeft: SPACING.sm,
+    paddingRight: 10,
     borderRadius: RADIUS.card,
   },
   label: { fontWeight: '500' },

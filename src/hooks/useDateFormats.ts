@@ -6,6 +6,7 @@ import { enIN } from 'date-fns/locale/en-IN';
 import { hi } from 'date-fns/locale/hi';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { preventLineBreaks } from '@/locales/preventLineBreaks';
 import { useLanguage } from './useAppContext';
 
 type DateFormat = (time: number | Date) => string;
@@ -13,7 +14,7 @@ type DateFormat = (time: number | Date) => string;
 interface DateFormats {
   /** `9:41 am` */
   formatTime: DateFormat;
-  /** `14 March 2036` */
+  /** `14 Mar 2036` */
   formatDate: DateFormat;
   /** `Today`, `Yesterday`, `2 Jan` or `2 Jan 2025` */
   formatDay: DateFormat;
@@ -31,22 +32,21 @@ export function useDateFormats(): DateFormats {
     const monthPattern = language === 'hi' ? 'MMMM' : 'MMM';
 
     // Everyday Hindi also writes am and pm.
-    const formatTime: DateFormat = (time) => format(time, 'h:mm aaa', { locale: enIN });
-    const formatDate: DateFormat = (time) => format(time, 'd MMMM yyyy', options);
+    const formatTime: DateFormat = (time) =>
+      preventLineBreaks(format(time, 'h:mm aaa', { locale: enIN }));
+    const formatDate: DateFormat = (time) =>
+      preventLineBreaks(format(time, `d ${monthPattern} yyyy`, options));
     const formatDay: DateFormat = (time) => {
       const dayCount = differenceInCalendarDays(Date.now(), time);
       if (dayCount === 0) return t('common.today');
       if (dayCount === 1) return t('common.yesterday');
-      return format(
-        time,
-        isSameYear(time, Date.now()) ? `d ${monthPattern}` : `d ${monthPattern} yyyy`,
-        options,
-      );
+      if (!isSameYear(time, Date.now())) return formatDate(time);
+      return preventLineBreaks(format(time, `d ${monthPattern}`, options));
     };
     const formatRelative: DateFormat = (time) => {
       const minuteCount = differenceInMinutes(Date.now(), time);
       if (minuteCount < 1) return t('common.justNow');
-      if (minuteCount < 60) return t('common.minutesAgo', { minuteCount });
+      if (minuteCount < 60) return preventLineBreaks(t('common.minutesAgo', { minuteCount }));
       return differenceInCalendarDays(Date.now(), time) === 0 ? formatTime(time) : formatDay(time);
     };
     return { formatTime, formatDate, formatDay, formatRelative };

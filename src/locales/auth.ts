@@ -10,7 +10,7 @@ export const authTexts = defineTexts({
     privacyLink: 'How we keep your data',
     sendCode: 'Send code',
     codeTitle: 'Enter your code',
-    codeSentTo: 'We sent it by SMS to',
+    codeSentTo: 'We sent an SMS to',
     signIn: 'Sign in',
   },
   hi: {

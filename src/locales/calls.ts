@@ -6,7 +6,7 @@ export const callTexts = defineTexts({
     emptyTitle: 'No calls yet',
     emptyBody: 'Calls about your tags show here. The caller never sees your number.',
     contactsHint: 'They get the call when you miss it',
-    offlineHint: 'Blocking and unblocking need the internet.',
+    offlineHint: 'Blocking needs the internet.',
     outcomes: {
       answered: 'Answered',
       rolled_over: 'Rolled over',
@@ -32,7 +32,7 @@ export const callTexts = defineTexts({
     emptyTitle: 'अभी कोई कॉल नहीं',
     emptyBody: 'आपके टैग से आई कॉल यहाँ दिखेंगी। कॉल करने वाले को आपका नंबर नहीं दिखता।',
     contactsHint: 'आप न उठाएँ, तो कॉल इन्हें जाएगी',
-    offlineHint: 'ब्लॉक या अनब्लॉक करने के लिए इंटरनेट चाहिए।',
+    offlineHint: 'ब्लॉक करने के लिए इंटरनेट चाहिए।',
     outcomes: {
       answered: 'बात हुई',
       rolled_over: 'आगे भेजी गई',

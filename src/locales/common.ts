@@ -91,8 +91,8 @@ export const commonErrorTexts: ErrorTexts<CommonErrorCode> = {
     codeIncorrect: 'That code is not right. Tries left: {{remainingAttempts}}.',
     codeExpired: 'That code has expired. Ask for a new one.',
     codeLocked: 'Too many wrong codes. Try later with a new code.',
-    vehicleNumberInvalid: 'Enter it as on the number plate, like KA 01 AB 1234.',
-    tagCodeInvalid: 'A code has 8 letters and digits, like 7KQ4 M2XD.',
+    vehicleNumberInvalid: 'Enter it as on the number plate, like KA\u00a001\u00a0AB\u00a01234.',
+    tagCodeInvalid: 'A code has 8 letters and digits, like 7KQ4\u00a0M2XD.',
     tagLimitReached: 'You can have up to {{maxCount}} tags. Delete one to add another.',
   },
   hi: {
@@ -116,8 +116,8 @@ export const commonErrorTexts: ErrorTexts<CommonErrorCode> = {
     codeIncorrect: 'यह कोड सही नहीं है। बचे मौके: {{remainingAttempts}}',
     codeExpired: 'इस कोड का समय खत्म हो गया। नया कोड मँगाएँ।',
     codeLocked: 'कई बार गलत कोड डाला गया। नए कोड से बाद में कोशिश करें।',
-    vehicleNumberInvalid: 'नंबर प्लेट देखकर लिखें, जैसे KA 01 AB 1234',
-    tagCodeInvalid: 'कोड में 8 अक्षर और अंक होते हैं, जैसे 7KQ4 M2XD।',
+    vehicleNumberInvalid: 'नंबर प्लेट देखकर लिखें, जैसे KA\u00a001\u00a0AB\u00a01234',
+    tagCodeInvalid: 'कोड में 8 अक्षर और अंक होते हैं, जैसे 7KQ4\u00a0M2XD।',
     tagLimitReached: 'आप {{maxCount}} टैग तक रख सकते हैं। नया जोड़ने के लिए कोई टैग मिटाएँ।',
   },
 };

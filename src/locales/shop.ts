@@ -8,7 +8,7 @@ const CASH_LIMIT = formatPaise(MAX_CASH_TOTAL_PAISE);
 export const shopTexts = defineTexts({
   en: {
     title: 'Shop',
-    offlineHint: 'You can fill your cart, but ordering needs the internet.',
+    offlineHint: 'Ordering needs the internet.',
     emptyTitle: 'Nothing in stock',
     emptyBody: 'You can make a free eTag and print it at home.',
     freeShippingOffer: 'Free shipping from {{amount}}',
@@ -48,7 +48,7 @@ export const shopTexts = defineTexts({
   },
   hi: {
     title: 'दुकान',
-    offlineHint: 'आप कार्ट भर सकते हैं, पर ऑर्डर के लिए इंटरनेट चाहिए।',
+    offlineHint: 'ऑर्डर करने के लिए इंटरनेट चाहिए।',
     emptyTitle: 'दुकान अभी खाली है',
     emptyBody: 'तब तक आप मुफ़्त ई-टैग बनाकर उसे घर पर प्रिंट कर सकते हैं।',
     freeShippingOffer: '{{amount}} या ज़्यादा पर डिलीवरी मुफ़्त',

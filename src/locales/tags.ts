@@ -17,7 +17,7 @@ export const tagTexts = defineTexts({
     neverScanned: 'Not scanned yet',
     label: 'Label',
     labelHint: 'People who scan the tag see this. Up to 40 characters.',
-    labelPhoneWarning: 'This looks like a phone number. Anyone who scans the tag will see it.',
+    labelPhoneWarning: 'This looks like a phone number. Anyone who scans will see it.',
     category: 'What is it on?',
     vehicleNumber: 'Vehicle number (optional)',
     vehicleNumberHint: 'Only you see this.',
@@ -38,7 +38,7 @@ export const tagTexts = defineTexts({
     reactivate: 'Reactivate',
     deleteTitle: 'Delete “{{label}}”?',
     deleteBody: {
-      etag: 'Every printed copy stops working for good. To pause the tag, suspend it instead.',
+      etag: 'Every printed copy stops working for good. You can suspend it instead.',
       sticker: 'The sticker stops working. Only you can link it again.',
     },
     confirmDelete: 'Delete tag',

@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppIcon, type IconName } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { PressableArea } from '@/components/PressableArea';
-import { MAX_BAR_FONT_SCALE } from '@/components/ScreenHeader';
 import { useUnreadAlertCount } from '@/hooks/useUnreadAlertCount';
-import { RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
+import { MAX_FONT_SCALE, RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
 import type { TabRoutes } from './routes';
 
 const MAX_BADGE_COUNT = 9;
@@ -60,7 +59,7 @@ function TabButton({ routeName, isSelected, badgeCount, onPress }: TabButtonProp
         variant="labelSmall"
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
         style={isSelected && styles.bold}
       >
         {name}

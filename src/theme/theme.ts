@@ -6,6 +6,17 @@ export const RADIUS = { control: 12, card: 16, full: 999 } as const;
 export const TARGET_SIZE = { control: 60, row: 72, choice: 84 } as const;
 export const ICON_SIZE = { chip: 18, row: 24, tile: 32, emptyState: 64 } as const;
 
+/** Limits on the phone's font scale. Text that scrolls is limited by `MAX_FONT_SIZE` only. */
+export const MAX_FONT_SCALE = {
+  /** The header, the tab bar and text in a box of fixed size. */
+  bar: 1.2,
+  /** Strips, footers and dialog buttons, which take their height from the scrolling content. */
+  pinned: 1.5,
+} as const;
+
+/** The font scale enlarges text only to these sizes, above which words break and a typed number is clipped. */
+export const MAX_FONT_SIZE = { text: 40, field: 34, number: 28 } as const;
+
 /** Font size, line height and weight. */
 const TYPE_SCALE = {
   headlineLarge: [32, 40, '700'],

@@ -39,7 +39,7 @@ describe('Calls', () => {
   test('Block is disabled offline, with the reason', async () => {
     const { setConnected } = await openCalls('answered');
     await setConnected(false);
-    await screen.findByText('Blocking and unblocking need the internet.');
+    await screen.findByText('Blocking needs the internet.');
     expect(screen.getByRole('button', { name: `Block ${CALLER}` })).toBeDisabled();
   });
 });

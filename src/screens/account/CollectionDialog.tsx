@@ -6,13 +6,11 @@ import {
 } from '@dastak/domain/account/privacyTexts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
 import { AppDialog } from '@/components/AppDialog';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { useLanguage } from '@/hooks/useAppContext';
-import { SPACING } from '@/theme/theme';
 
 /** One collection's entry in the inventory. */
 export function CollectionDialog({
@@ -27,8 +25,13 @@ export function CollectionDialog({
   const { title, body } = COLLECTION_TEXTS[name];
   const { reader, retention } = DATA_INVENTORY[name];
   return (
-    <AppDialog title={title[language]} body={body[language]} onDismiss={onDismiss}>
-      <Card style={styles.card}>
+    <AppDialog
+      title={title[language]}
+      body={body[language]}
+      buttons={<ActionButton variant="tonal" label={t('common.close')} onPress={onDismiss} />}
+      onDismiss={onDismiss}
+    >
+      <Card>
         <ListRow
           icon="eye-outline"
           title={t('account.whoCanSee')}
@@ -40,9 +43,6 @@ export function CollectionDialog({
           subtitle={RETENTION_TEXTS[retention][language]}
         />
       </Card>
-      <ActionButton variant="tonal" label={t('common.close')} onPress={onDismiss} />
     </AppDialog>
   );
 }
-
-const styles = StyleSheet.create({ card: { marginBottom: SPACING.sm } });

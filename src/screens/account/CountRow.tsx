@@ -2,9 +2,9 @@ import type { CollectionName } from '@dastak/domain/account/inventory';
 import { COLLECTION_TEXTS } from '@dastak/domain/account/privacyTexts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppIcon, type IconName } from '@/components/AppIcon';
+import type { IconName } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
-import { ListRow } from '@/components/ListRow';
+import { ListRow, RowChevron } from '@/components/ListRow';
 import { useLanguage } from '@/hooks/useAppContext';
 import { SPACING } from '@/theme/theme';
 
@@ -32,7 +32,7 @@ export function CountRow({ name, count, onPress }: CountRowProps): ReactElement 
       <AppText variant="titleMedium" color={count === undefined ? 'hint' : 'onSurface'}>
         {count?.toLocaleString('en-IN') ?? '–'}
       </AppText>
-      {onPress && <AppIcon name="chevron-right" />}
+      {onPress && <RowChevron />}
     </View>
   );
   return (
@@ -46,5 +46,5 @@ export function CountRow({ name, count, onPress }: CountRowProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });

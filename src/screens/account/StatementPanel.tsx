@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppIcon, type IconName } from '@/components/AppIcon';
+import type { IconName } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
-import { Panel } from '@/components/Card';
-import { ICON_SIZE, SPACING, TONE_ROLES, type Tone } from '@/theme/theme';
+import { Panel, PanelHeading } from '@/components/Card';
+import { SPACING, type Tone } from '@/theme/theme';
 
 interface StatementPanelProps extends PropsWithChildren {
   tone: Tone;
@@ -22,12 +22,7 @@ export function StatementPanel({
 }: StatementPanelProps): ReactElement {
   return (
     <Panel tone={tone}>
-      <View style={styles.heading}>
-        <AppIcon name={icon} color={TONE_ROLES[tone].text} size={ICON_SIZE.tile} />
-        <AppText role="heading" variant="titleLarge">
-          {title}
-        </AppText>
-      </View>
+      <PanelHeading title={title} icon={icon} tone={tone} />
       <AppText variant="bodyMedium" color="onSurfaceVariant">
         {body}
       </AppText>
@@ -36,7 +31,4 @@ export function StatementPanel({
   );
 }
 
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  action: { marginTop: SPACING.sm },
-});
+const styles = StyleSheet.create({ action: { marginTop: SPACING.sm } });

@@ -83,6 +83,7 @@ function RecipientSection(): ReactElement {
         {RECIPIENT_NAMES.map((name) => (
           <ListRow
             key={name}
+            hasLongSubtitle
             icon={RECIPIENT_ICONS[name]}
             title={RECIPIENT_TEXTS[name].title[language]}
             subtitle={RECIPIENT_TEXTS[name].body[language]}

@@ -30,10 +30,17 @@ function OfferDialog(props: OfferDialogProps): ReactElement {
     onAccept();
   }
   return (
-    <AppDialog title={title} body={reason} onDismiss={onClose}>
-      <ActionButton icon={icon} label={acceptLabel} onPress={acceptOffer} />
-      <ActionButton variant="text" label={t('alerts.notNow')} onPress={onClose} />
-    </AppDialog>
+    <AppDialog
+      title={title}
+      body={reason}
+      onDismiss={onClose}
+      buttons={
+        <>
+          <ActionButton icon={icon} label={acceptLabel} onPress={acceptOffer} />
+          <ActionButton variant="tonal" label={t('alerts.notNow')} onPress={onClose} />
+        </>
+      }
+    />
   );
 }
 

@@ -66,7 +66,8 @@ export function AlertsScreen({
   const replyAlert = alerts.find((alert) => alert.id === replyAlertId && canReply(alert, now));
 
   function getHeading({ id, at }: WithId<ScanEvent>): string {
-    return id === openedAlertId ? t('alerts.fromNotification') : formatDay(at);
+    const day = formatDay(at);
+    return id === openedAlertId ? t('alerts.fromNotification', { day }) : day;
   }
 
   function renderAlert(alert: WithId<ScanEvent>, index: number): ReactElement {

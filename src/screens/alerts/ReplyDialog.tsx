@@ -34,6 +34,7 @@ export function ReplyDialog({ alert, onSelect, onDismiss }: ReplyDialogProps): R
     <AppDialog
       title={t('alerts.replyTitle', { tagLabel })}
       body={t('alerts.replyBody')}
+      buttons={<ActionButton variant="tonal" label={t('common.cancel')} onPress={onDismiss} />}
       onDismiss={onDismiss}
     >
       <Card>
@@ -48,7 +49,6 @@ export function ReplyDialog({ alert, onSelect, onDismiss }: ReplyDialogProps): R
           />
         ))}
       </Card>
-      <ActionButton variant="text" label={t('common.cancel')} onPress={onDismiss} />
     </AppDialog>
   );
 }

@@ -4,7 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
@@ -14,31 +14,28 @@ import { FormPhoneField } from '@/components/FormTextField';
 import { AppIcon } from '@/components/AppIcon';
 import { PressableArea } from '@/components/PressableArea';
 import { ScreenBody } from '@/components/ScreenFrame';
-import { HeaderButton, MAX_BAR_FONT_SCALE } from '@/components/ScreenHeader';
+import { HeaderButton } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useAction } from '@/hooks/useAction';
 import { useDependencies, useLanguage, useSessionStore } from '@/hooks/useAppContext';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { usePrivacyPage } from '@/hooks/usePrivacyPage';
 import type { ScreenProps } from '@/navigation/routes';
 import { callFunction } from '@/services/firebase/callFunction';
-import { ICON_SIZE, SPACING, useAppTheme } from '@/theme/theme';
+import { ICON_SIZE, MAX_FONT_SCALE, SPACING, useAppTheme } from '@/theme/theme';
 
-/** Its text grows as little as a header's, which keeps the phone field on the first screen. */
-function SignInHero(): ReactElement {
+function SignInHero({ hasTagline }: { hasTagline: boolean }): ReactElement {
   const { t } = useTranslation();
   const store = useSessionStore();
   const otherLanguage = getOtherLanguage(useLanguage());
   return (
-    <View
-      testID="screen-header"
-      style={[styles.hero, { backgroundColor: useAppTheme().colors.header }]}
-    >
+    <View style={[styles.hero, { backgroundColor: useAppTheme().colors.header }]}>
       <View style={styles.brandLine}>
         <BrandMark size={52} />
         <AppText
           variant="headlineSmall"
           color="onHeader"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
           style={styles.fill}
         >
           {t('common.appName')}
@@ -48,17 +45,10 @@ function SignInHero(): ReactElement {
           onPress={() => store.setState({ language: otherLanguage })}
         />
       </View>
-      <AppText
-        role="heading"
-        variant="headlineLarge"
-        color="onHeader"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      >
+      <AppText role="heading" variant="headlineLarge" color="onHeader">
         {t('auth.headline')}
       </AppText>
-      <AppText color="onHeader" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-        {t('auth.tagline')}
-      </AppText>
+      {hasTagline && <AppText color="onHeader">{t('auth.tagline')}</AppText>}
     </View>
   );
 }
@@ -66,10 +56,11 @@ function SignInHero(): ReactElement {
 function PrivacyPromise(): ReactElement {
   const { t } = useTranslation();
   const openPrivacyPage = usePrivacyPage();
+  const hasLargeText = useHasLargeText();
   return (
     <PressableArea role="link" onPress={openPrivacyPage}>
       <Panel style={styles.promise}>
-        <AppIcon name="shield-lock-outline" size={ICON_SIZE.tile} />
+        {!hasLargeText && <AppIcon name="shield-lock-outline" size={ICON_SIZE.tile} />}
         <View style={styles.fill}>
           <AppText variant="bodyMedium" color="onSurfaceVariant">
             {t('auth.promise')}
@@ -89,12 +80,16 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const { top } = useSafeAreaInsets();
   const dependencies = useDependencies();
   const language = useLanguage();
+  // In the hero, a large tagline would push the phone field off the first screen.
+  const isTaglineInHero = !useHasLargeText();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(requestCodeContract.input.pick({ phone: true })),
     defaultValues: { phone: '' },
   });
   const sending = useAction(
     handleSubmit(async ({ phone }) => {
+      // KeyboardAvoidingView ignores a keyboard that is already open when the next screen mounts.
+      Keyboard.dismiss();
       await callFunction(dependencies, requestCodeContract, { phone, language });
       navigation.navigate('SignInCode', { phone });
     }),
@@ -108,7 +103,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       }
     >
       <View style={{ height: top, backgroundColor: colors.header }} />
-      <ScrollContent isForm header={<SignInHero />}>
+      <ScrollContent isForm header={<SignInHero hasTagline={isTaglineInHero} />}>
         <FormPhoneField
           control={control}
           name="phone"
@@ -117,6 +112,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           returnKeyType="done"
           onSubmitEditing={() => sending.start()}
         />
+        {!isTaglineInHero && <AppText>{t('auth.tagline')}</AppText>}
         <PrivacyPromise />
       </ScrollContent>
     </ScreenBody>

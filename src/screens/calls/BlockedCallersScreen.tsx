@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Panel } from '@/components/Card';
 import { PagedList } from '@/components/PagedList';
@@ -29,14 +29,12 @@ export function BlockedCallersScreen(): ReactElement {
           </Panel>
         }
         renderItem={(caller) => (
-          <View style={styles.row}>
-            <CallerSummary
-              isBlocked
-              callerId={caller.id}
-              maskedCaller={caller.maskedDisplay}
-              subtitle={t('calls.firstCall', { day: formatDay(caller.createdAt) })}
-            />
-          </View>
+          <CallerSummary
+            isBlocked
+            callerId={caller.id}
+            maskedCaller={caller.maskedDisplay}
+            subtitle={t('calls.firstCall', { day: formatDay(caller.createdAt) })}
+          />
         )}
         emptyState={
           <EmptyState
@@ -52,5 +50,4 @@ export function BlockedCallersScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   introduction: { margin: SPACING.md, marginBottom: 0 },
-  row: { padding: SPACING.md },
 });

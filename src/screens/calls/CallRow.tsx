@@ -6,10 +6,10 @@ import {
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppIcon, CATEGORY_ICONS, type IconName } from '@/components/AppIcon';
+import { CATEGORY_ICONS, InlineIcon, type IconName } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { StatusChip } from '@/components/StatusChip';
-import { ICON_SIZE, SPACING, type Tone } from '@/theme/theme';
+import { SPACING, type Tone } from '@/theme/theme';
 import { CallerSummary } from './CallerSummary';
 
 const OUTCOME_STYLES: Record<CallOutcome, { icon: IconName; tone: Tone }> = {
@@ -22,7 +22,7 @@ const OUTCOME_STYLES: Record<CallOutcome, { icon: IconName; tone: Tone }> = {
 function CallDetail({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
     <View style={styles.detail}>
-      <AppIcon name={icon} color="onSurfaceVariant" size={ICON_SIZE.chip} />
+      <InlineIcon name={icon} color="onSurfaceVariant" />
       <AppText variant="bodyMedium" color="onSurfaceVariant">
         {text}
       </AppText>
@@ -45,13 +45,12 @@ export const CallRow = memo(function CallRow({
   const outcomeText = t(`calls.outcomes.${call.outcome}`);
   const durationText = call.durationSec > 0 ? ` · ${formatCallDuration(call.durationSec)}` : '';
   return (
-    <View style={styles.row}>
-      <CallerSummary
-        callerId={call.callerId}
-        maskedCaller={call.maskedCaller}
-        isBlocked={isCallerBlocked}
-        subtitle={timeText}
-      />
+    <CallerSummary
+      callerId={call.callerId}
+      maskedCaller={call.maskedCaller}
+      isBlocked={isCallerBlocked}
+      subtitle={timeText}
+    >
       <View accessible style={styles.details}>
         <StatusChip label={outcomeText + durationText} {...OUTCOME_STYLES[call.outcome]} />
         <CallDetail icon={CATEGORY_ICONS[call.tagCategory]} text={call.tagLabel} />
@@ -62,12 +61,11 @@ export const CallRow = memo(function CallRow({
           />
         )}
       </View>
-    </View>
+    </CallerSummary>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { padding: SPACING.md, gap: SPACING.sm },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,12 +1,16 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { useAction } from '@/hooks/useAction';
 import { useIsOffline, useOwnerScope, useShowNotice } from '@/hooks/useAppContext';
+import { preventLineBreaks } from '@/locales/preventLineBreaks';
 import { setCallerBlocked } from '@/services/firebase/callRepository';
 import { SPACING } from '@/theme/theme';
+
+/** The window width, at a font scale of 1, in which the button fits beside the number. */
+const MIN_INLINE_WIDTH = 290;
 
 interface BlockButtonProps {
   callerId: string;
@@ -29,7 +33,9 @@ function BlockButton({
     await setCallerBlocked(scope, callerId, !isBlocked);
     showNotice({
       tone: 'success',
-      text: t(isBlocked ? 'calls.callerUnblocked' : 'calls.callerBlocked', { caller }),
+      text: t(isBlocked ? 'calls.callerUnblocked' : 'calls.callerBlocked', {
+        caller: preventLineBreaks(caller),
+      }),
       action: { label: t('common.undo'), onPress: undo.start },
     });
   });
@@ -47,32 +53,34 @@ function BlockButton({
   );
 }
 
-/** A masked number with its Block or Unblock button, which wraps below it under large text. */
+/** A masked number with its Block or Unblock button. `children` are the details of a call. */
 export function CallerSummary({
   subtitle,
+  children,
   ...caller
-}: BlockButtonProps & { subtitle: string }): ReactElement {
+}: PropsWithChildren<BlockButtonProps & { subtitle: string }>): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isButtonInline = width >= MIN_INLINE_WIDTH * fontScale;
   return (
-    <View style={styles.summary}>
-      <View accessible style={styles.texts}>
-        <AppText variant="titleLarge">{caller.maskedCaller}</AppText>
-        <AppText variant="bodyMedium" color="onSurfaceVariant">
-          {subtitle}
-        </AppText>
+    <View style={styles.row}>
+      <View style={styles.summary}>
+        <View accessible style={styles.texts}>
+          <AppText variant="titleLarge">{caller.maskedCaller}</AppText>
+          <AppText variant="bodyMedium" color="onSurfaceVariant">
+            {subtitle}
+          </AppText>
+        </View>
+        {isButtonInline && <BlockButton {...caller} />}
       </View>
-      <BlockButton {...caller} />
+      {children}
+      {!isButtonInline && <BlockButton {...caller} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
-  texts: { flexShrink: 1 },
+  row: { padding: SPACING.md, gap: SPACING.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  texts: { flex: 1 },
   button: { minWidth: 104 },
 });

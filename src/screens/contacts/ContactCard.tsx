@@ -8,6 +8,7 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 import { AppIcon, type IconName } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { NumberText } from '@/components/NumberText';
 import { PressableArea } from '@/components/PressableArea';
 import { useIsOffline } from '@/hooks/useAppContext';
 import { useHaptics } from '@/hooks/useHaptics';
@@ -67,6 +68,7 @@ export function ContactCard({
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const playHaptic = useHaptics();
+  const hasLargeText = useHasLargeText();
   const startDrag = useReorderableDrag();
   const { id: contactId, name, phone } = contact;
   const isDraggable = contactCount > 1 && !isOffline;
@@ -83,18 +85,20 @@ export function ContactCard({
         onLongPress={isDraggable ? handleLongPress : undefined}
         style={styles.summary}
       >
-        <View style={[styles.priority, { backgroundColor: colors.primary }]}>
-          <AppText variant="titleLarge" color="onPrimary">
-            {index + 1}
-          </AppText>
-        </View>
+        {!hasLargeText && (
+          <View style={[styles.priority, { backgroundColor: colors.primary }]}>
+            <AppText variant="titleLarge" color="onPrimary">
+              {index + 1}
+            </AppText>
+          </View>
+        )}
         <View style={styles.texts}>
-          <AppText variant="titleLarge">{name}</AppText>
-          <AppText variant="bodyMedium" color="onSurfaceVariant">
+          <AppText variant="titleLarge">{hasLargeText ? `${index + 1}. ${name}` : name}</AppText>
+          <NumberText variant="bodyMedium" color="onSurfaceVariant">
             {formatMobileNumber(phone)}
-          </AppText>
+          </NumberText>
         </View>
-        {isDraggable && <AppIcon name="drag-horizontal-variant" color="outline" />}
+        {isDraggable && !hasLargeText && <AppIcon name="drag-horizontal-variant" color="outline" />}
       </Pressable>
       <View style={styles.actions}>
         {contactCount > 1 && (

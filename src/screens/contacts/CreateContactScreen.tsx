@@ -13,6 +13,7 @@ import { FormPhoneField, FormTextField } from '@/components/FormTextField';
 import { useAction } from '@/hooks/useAction';
 import { useDependencies, useOwner, useShowNotice } from '@/hooks/useAppContext';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { preventLineBreaks } from '@/locales/preventLineBreaks';
 import { callFunction } from '@/services/firebase/callFunction';
 
 export function CreateContactScreen(): ReactElement {
@@ -70,7 +71,9 @@ export function CreateContactScreen(): ReactElement {
       {owner && (
         <Panel>
           <AppText variant="bodyMedium" color="onSurfaceVariant">
-            {t('contacts.noticeHint', { sender: owner.displayName ?? owner.maskedPhone })}
+            {t('contacts.noticeHint', {
+              sender: owner.displayName ?? preventLineBreaks(owner.maskedPhone),
+            })}
           </AppText>
         </Panel>
       )}

@@ -6,11 +6,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/AppText';
 import { Panel } from '@/components/Card';
 import { ConfirmButton } from '@/components/ConfirmButton';
 import { FormScreen } from '@/components/FormScreen';
 import { FieldLayout, FormTextField } from '@/components/FormTextField';
+import { NumberText } from '@/components/NumberText';
 import { useAction } from '@/hooks/useAction';
 import { useIsOffline, useOwnerScope } from '@/hooks/useAppContext';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
@@ -65,7 +65,7 @@ export function EditContactScreen({ route }: ScreenProps<'EditContact'>): ReactE
       />
       <FieldLayout label={t('contacts.phone')} hint={t('contacts.phoneHint')}>
         <Panel>
-          <AppText>{formatMobileNumber(phone)}</AppText>
+          <NumberText>{formatMobileNumber(phone)}</NumberText>
         </Panel>
       </FieldLayout>
       <ConfirmButton

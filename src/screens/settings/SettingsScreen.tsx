@@ -11,6 +11,7 @@ import { APP_VERSION } from '@/config/appConfig';
 import { useAction } from '@/hooks/useAction';
 import { useIsOffline, useLanguage, useOwner, useOwnerScope } from '@/hooks/useAppContext';
 import { useSignOut } from '@/hooks/useSignOut';
+import { preventLineBreaks } from '@/locales/preventLineBreaks';
 import type { ScreenProps } from '@/navigation/routes';
 import { updateOwner } from '@/services/firebase/ownerRepository';
 import { AlertChannelSection } from './AlertChannelSection';
@@ -45,7 +46,7 @@ function LanguageSection(): ReactElement {
 
 function SignOutButton(): ReactElement {
   const { t } = useTranslation();
-  const phone = useOwner()?.maskedPhone ?? t('common.appName');
+  const phone = preventLineBreaks(useOwner()?.maskedPhone ?? t('common.appName'));
   const signOut = useSignOut();
   return (
     <ConfirmButton

@@ -51,13 +51,16 @@ function PriceChangeDialog({
       title={t('shop.priceChangedTitle')}
       body={t('shop.priceChangedBody', { oldAmount: formatPaise(oldTotalPaise), newAmount })}
       onDismiss={onDismiss}
-    >
-      <ActionButton variant="tonal" label={t('common.cancel')} onPress={onDismiss} />
-      <ActionButton
-        label={t('shop.acceptPrice', { amount: newAmount })}
-        onPress={() => onAccept(newTotalPaise)}
-      />
-    </AppDialog>
+      buttons={
+        <>
+          <ActionButton variant="tonal" label={t('common.cancel')} onPress={onDismiss} />
+          <ActionButton
+            label={t('shop.acceptPrice', { amount: newAmount })}
+            onPress={() => onAccept(newTotalPaise)}
+          />
+        </>
+      }
+    />
   );
 }
 
@@ -82,17 +85,17 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
       }}
       hasChanges={form.formState.isDirty}
     >
-      <Section title={t('shop.addressSection')}>
+      <Section isForm title={t('shop.addressSection')}>
         <AddressFields form={form} />
       </Section>
-      <Section title={t('shop.paymentSection')}>
+      <Section isForm title={t('shop.paymentSection')}>
         <PaymentMethodField
           method={method}
           cashRefusal={getCashRefusal(totals.totalPaise, pin)}
           onChange={(selectedMethod) => form.setValue('method', selectedMethod)}
         />
       </Section>
-      <Section title={t('shop.summarySection')}>
+      <Section isForm title={t('shop.summarySection')}>
         <OrderSummary items={items} totals={totals} />
       </Section>
       {placement.changedTotalPaise !== null && (

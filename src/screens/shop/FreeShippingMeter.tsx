@@ -5,11 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
-import { MAX_BAR_FONT_SCALE } from '@/components/ScreenHeader';
-import { SPACING, TONE_ROLES, useAppTheme } from '@/theme/theme';
+import { RADIUS, SPACING, TONE_ROLES, useAppTheme } from '@/theme/theme';
 
-/** A strip below the header whose lower edge fills as the subtotal nears free shipping. */
-export function FreeShippingMeter({ subtotalPaise }: { subtotalPaise: number }): ReactElement {
+interface FreeShippingMeterProps {
+  subtotalPaise: number;
+  /** Spans the screen's width and has an icon. Otherwise it has rounded corners. */
+  isStrip?: boolean;
+}
+
+/** Its lower edge fills as the subtotal nears free shipping. */
+export function FreeShippingMeter({
+  subtotalPaise,
+  isStrip,
+}: FreeShippingMeterProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const gapPaise = FREE_SHIPPING_SUBTOTAL_PAISE - subtotalPaise;
@@ -20,15 +28,12 @@ export function FreeShippingMeter({ subtotalPaise }: { subtotalPaise: number }):
     amount: formatPaise(gapPaise),
   });
   return (
-    <View style={{ backgroundColor: colors[roles.container] }}>
+    <View style={[!isStrip && styles.rounded, { backgroundColor: colors[roles.container] }]}>
       <View style={styles.message}>
-        <AppIcon name={isFree ? 'truck-check-outline' : 'truck-outline'} color={roles.text} />
-        <AppText
-          aria-live="polite"
-          variant="labelLarge"
-          color={roles.text}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
+        {isStrip && (
+          <AppIcon name={isFree ? 'truck-check-outline' : 'truck-outline'} color={roles.text} />
+        )}
+        <AppText aria-live="polite" variant="labelLarge" color={roles.text}>
           {isFree ? t('shop.freeShippingReached') : gapText}
         </AppText>
       </View>
@@ -38,6 +43,7 @@ export function FreeShippingMeter({ subtotalPaise }: { subtotalPaise: number }):
 }
 
 const styles = StyleSheet.create({
+  rounded: { borderRadius: RADIUS.control, overflow: 'hidden' },
   message: {
     flexDirection: 'row',
     alignItems: 'center',

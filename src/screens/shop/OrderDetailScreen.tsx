@@ -1,20 +1,19 @@
 import { formatMobileNumber } from '@dastak/domain/phoneNumber';
 import type { Address } from '@dastak/domain/shop/address';
 import { cancelOrderContract } from '@dastak/domain/shop/contracts';
-import {
-  formatOrderNumber,
-  isAwaitingPayment,
-  isCancellable,
-  type Order,
-} from '@dastak/domain/shop/order';
+import { formatPaise } from '@dastak/domain/shop/money';
+import { isAwaitingPayment, isCancellable, type Order } from '@dastak/domain/shop/order';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
 import { AppIcon } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
 import { Card, Section } from '@/components/Card';
 import { ConfirmButton } from '@/components/ConfirmButton';
 import { ListRow } from '@/components/ListRow';
+import { NumberText } from '@/components/NumberText';
 import { PressableArea } from '@/components/PressableArea';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { PendingListState } from '@/components/ScreenStates';
@@ -26,6 +25,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import type { OwnerScope, WithId } from '@/services/dependencies';
 import { callFunction } from '@/services/firebase/callFunction';
 import { getOrderSource } from '@/services/firebase/shopRepository';
+import { SPACING } from '@/theme/theme';
 import { OrderStatusPanel } from './OrderStatusPanel';
 import { OrderSummary } from './OrderSummary';
 import { OrderTimeline } from './OrderTimeline';
@@ -46,12 +46,15 @@ function TrackingNumberCard({ trackingNo }: { trackingNo: string }): ReactElemen
       <PressableArea
         aria-label={t('orders.copyTrackingNumber', { trackingNo })}
         onPress={copyTrackingNumber}
+        style={styles.tracking}
       >
-        <ListRow
-          title={t('orders.trackingNumber')}
-          subtitle={trackingNo}
-          trailing={<AppIcon name="content-copy" />}
-        />
+        <View style={styles.trackingTexts}>
+          <AppText variant="bodyMedium" color="onSurfaceVariant">
+            {t('orders.trackingNumber')}
+          </AppText>
+          <NumberText variant="titleLarge">{trackingNo}</NumberText>
+        </View>
+        <AppIcon name="content-copy" />
       </PressableArea>
     </Card>
   );
@@ -64,6 +67,7 @@ function AddressRow({
 }): ReactElement {
   return (
     <ListRow
+      hasLongSubtitle
       icon="map-marker-outline"
       title={name}
       subtitle={`${line1}\n${city} ${pin}\n${formatMobileNumber(phone)}`}
@@ -85,8 +89,8 @@ function CancelOrderButton({ order }: { order: WithId<Order> }): ReactElement {
       isBusy={cancellation.isBusy}
       isDisabled={useIsOffline()}
       dialog={{
-        title: t('orders.cancelTitle'),
-        body: t('orders.cancelBody', { orderNumber: formatOrderNumber(order.orderNumber) }),
+        title: t('orders.cancelTitle', { amount: formatPaise(order.totalPaise) }),
+        body: t('orders.cancelBody'),
         cancelLabel: t('orders.keep'),
         confirmLabel: t('orders.confirmCancel'),
       }}
@@ -146,3 +150,8 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactE
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  tracking: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
+  trackingTexts: { flex: 1 },
+});

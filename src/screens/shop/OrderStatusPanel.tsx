@@ -3,11 +3,11 @@ import { formatOrderNumber, type Order } from '@dastak/domain/shop/order';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
-import { Panel } from '@/components/Card';
+import { Panel, PanelHeading } from '@/components/Card';
 import { InlineNotice } from '@/components/InlineNotice';
-import { ICON_SIZE, SPACING, TONE_ROLES } from '@/theme/theme';
+import { NumberText } from '@/components/NumberText';
+import { SPACING } from '@/theme/theme';
 import { getDisplayState, ORDER_STATE_STYLES } from './orderStates';
 
 /** Where the order stands, what happens next, and any refund. */
@@ -15,24 +15,22 @@ export function OrderStatusPanel({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const state = getDisplayState(order);
   const { icon, tone } = ORDER_STATE_STYLES[state];
-  const color = TONE_ROLES[tone].text;
   const amount = formatPaise(order.totalPaise);
+  const body = t(`orders.stateBodies.${state}`, { amount });
+  const hasCashDue = state === 'shipped' && order.method === 'cod';
   return (
     <>
       <Panel tone={tone}>
-        <View style={styles.title}>
-          <AppIcon name={icon} color={color} size={ICON_SIZE.tile} />
-          <AppText role="heading" aria-live="polite" variant="titleLarge" color={color}>
-            {t(`orders.states.${state}`)}
+        <PanelHeading title={t(`orders.states.${state}`)} icon={icon} tone={tone} />
+        <AppText>{hasCashDue ? `${body} ${t('orders.cashReminder', { amount })}` : body}</AppText>
+        <View style={styles.number}>
+          <AppText variant="bodyMedium" color="onSurfaceVariant">
+            {t('orders.number')}
           </AppText>
+          <NumberText selectable variant="bodyMedium" color="onSurfaceVariant">
+            {formatOrderNumber(order.orderNumber)}
+          </NumberText>
         </View>
-        <AppText>{t(`orders.stateBodies.${state}`, { amount })}</AppText>
-        {state === 'shipped' && order.method === 'cod' && (
-          <AppText>{t('orders.cashReminder', { amount })}</AppText>
-        )}
-        <AppText selectable variant="bodyMedium" color="onSurfaceVariant">
-          {t('orders.number', { orderNumber: formatOrderNumber(order.orderNumber) })}
-        </AppText>
       </Panel>
       {order.refundDuePaise > 0 && (
         <InlineNotice
@@ -53,5 +51,5 @@ export function OrderStatusPanel({ order }: { order: Order }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  title: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  number: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
 });

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { useLanguage } from '@/hooks/useAppContext';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { SPACING } from '@/theme/theme';
 import { AmountRow, SubtotalAndShipping } from './AmountRows';
 import { ProductPicture } from './ProductPicture';
@@ -15,9 +16,10 @@ export const THUMBNAIL_SIZE = 56;
 
 function ItemRow({ item: { picture, name, qty, pricePaise } }: { item: OrderItem }): ReactElement {
   const language = useLanguage();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.item}>
-      <ProductPicture name={picture} size={THUMBNAIL_SIZE} />
+      {!hasLargeText && <ProductPicture name={picture} size={THUMBNAIL_SIZE} />}
       <View style={styles.texts}>
         <AppText variant="titleMedium">{name[language]}</AppText>
         <AmountRow

@@ -1,16 +1,19 @@
-import type { Order, OrderStatus } from '@dastak/domain/shop/order';
-import type { ReactElement } from 'react';
+import type { Order } from '@dastak/domain/shop/order';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { useDateFormats } from '@/hooks/useDateFormats';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { SPACING, useAppTheme } from '@/theme/theme';
+import { getDisplayState, type OrderDisplayState } from './orderStates';
 
 const MARKER_SIZE = 28;
 
 type Step =
-  { status: OrderStatus; time: number } | { status: 'paid' | 'shipped' | 'delivered'; time: null };
+  | { status: OrderDisplayState; time: number }
+  | { status: 'paid' | 'shipped' | 'delivered'; time: null };
 
 /** The steps taken, then those to come. A cancelled order has none to come. */
 function listSteps(order: Order): Step[] {
@@ -25,14 +28,14 @@ function listSteps(order: Order): Step[] {
   if (order.cancelledAt === null) return steps;
   return [
     ...steps.filter(({ time }) => time !== null),
-    { status: 'cancelled', time: order.cancelledAt },
+    { status: getDisplayState(order), time: order.cancelledAt },
   ];
 }
 
 function StepMarker({ step }: { step: Step }): ReactElement {
   if (step.time === null)
     return <AppIcon name="circle-outline" color="outline" size={MARKER_SIZE} />;
-  if (step.status === 'cancelled')
+  if (step.status === 'cancelled' || step.status === 'notDelivered')
     return <AppIcon name="close-circle" color="error" size={MARKER_SIZE} />;
   return <AppIcon name="check-circle" size={MARKER_SIZE} />;
 }
@@ -41,19 +44,26 @@ function StepRow({ step, nextStep }: { step: Step; nextStep?: Step }): ReactElem
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatDay, formatTime } = useDateFormats();
+  const hasLargeText = useHasLargeText();
+  // Measured, because Android scales a line height non-linearly with the font scale.
+  const [labelHeight, setLabelHeight] = useState(MARKER_SIZE);
   const lineColor = nextStep?.time === null ? colors.outlineVariant : colors.primary;
   return (
     <View accessible style={styles.step}>
       <View style={styles.track}>
-        <StepMarker step={step} />
+        <View style={[styles.marker, { height: labelHeight }]}>
+          <StepMarker step={step} />
+        </View>
         {nextStep && <View style={[styles.line, { backgroundColor: lineColor }]} />}
       </View>
-      <View style={[styles.texts, nextStep && styles.spaced]}>
-        {step.time === null ? (
-          <AppText color="hint">{t(`orders.upcomingSteps.${step.status}`)}</AppText>
-        ) : (
-          <AppText variant="titleMedium">{t(`orders.states.${step.status}`)}</AppText>
-        )}
+      <View style={[styles.texts, !hasLargeText && styles.inline, nextStep && styles.spaced]}>
+        <View onLayout={({ nativeEvent }) => setLabelHeight(nativeEvent.layout.height)}>
+          {step.time === null ? (
+            <AppText color="hint">{t(`orders.upcomingSteps.${step.status}`)}</AppText>
+          ) : (
+            <AppText variant="titleMedium">{t(`orders.states.${step.status}`)}</AppText>
+          )}
+        </View>
         <AppText variant="bodyMedium" color="hint">
           {step.time === null
             ? t('orders.notYet')
@@ -80,8 +90,9 @@ const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: 12 },
   track: { alignItems: 'center' },
   line: { flex: 1, width: 2 },
-  texts: {
-    flex: 1,
+  marker: { justifyContent: 'center' },
+  texts: { flex: 1 },
+  inline: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -31,6 +31,7 @@ function PaymentCodeDialog({
     <AppDialog
       title={t('orders.scanToPayTitle')}
       body={t('orders.scanToPayBody', { amount: formatPaise(totalPaise) })}
+      buttons={<ActionButton variant="tonal" label={t('common.close')} onPress={onDismiss} />}
       onDismiss={onDismiss}
     >
       <View
@@ -41,7 +42,6 @@ function PaymentCodeDialog({
       >
         <QRCode value={paymentUrl} size={QR_SIZE} />
       </View>
-      <ActionButton variant="tonal" label={t('common.close')} onPress={onDismiss} />
     </AppDialog>
   );
 }
@@ -94,7 +94,6 @@ const styles = StyleSheet.create({
   actions: { gap: SPACING.sm },
   quietZone: {
     alignSelf: 'center',
-    marginBottom: SPACING.sm,
     padding: SPACING.lg,
     borderRadius: RADIUS.control,
     backgroundColor: 'white',

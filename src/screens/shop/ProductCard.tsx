@@ -10,6 +10,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { PressableArea } from '@/components/PressableArea';
 import { useLanguage } from '@/hooks/useAppContext';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
 import { ProductPicture } from './ProductPicture';
 
@@ -62,6 +63,7 @@ export function ProductCard({
   const { t } = useTranslation();
   const language = useLanguage();
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const name = product.name[language];
   return (
     <Card>
@@ -79,18 +81,19 @@ export function ProductCard({
         </View>
         <View style={styles.purchase}>
           <AppText variant="headlineSmall">{formatPaise(product.pricePaise)}</AppText>
-          {qty > 0 ? (
-            <QuantityStepper name={name} qty={qty} onChange={onChange} />
-          ) : (
-            <ActionButton
-              variant="outlined"
-              icon="cart-plus"
-              label={t('common.add')}
-              accessibilityLabel={t('shop.addProduct', { name })}
-              onPress={() => onChange(1)}
-              style={styles.add}
-            />
-          )}
+          <View style={[styles.control, hasLargeText && styles.wideControl]}>
+            {qty > 0 ? (
+              <QuantityStepper name={name} qty={qty} onChange={onChange} />
+            ) : (
+              <ActionButton
+                variant="outlined"
+                icon="cart-plus"
+                label={t('common.add')}
+                accessibilityLabel={t('shop.addProduct', { name })}
+                onPress={() => onChange(1)}
+              />
+            )}
+          </View>
         </View>
         {qty >= MAX_QUANTITY && (
           <AppText variant="bodyMedium" color="hint" style={styles.limit}>
@@ -111,11 +114,12 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.sm,
+    columnGap: SPACING.md,
+    rowGap: SPACING.sm,
   },
-  add: { minWidth: CONTROL_WIDTH },
+  control: { minWidth: CONTROL_WIDTH },
+  wideControl: { flexGrow: 1 },
   stepper: {
-    minWidth: CONTROL_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

@@ -10,8 +10,8 @@ import { PagedList } from '@/components/PagedList';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { EmptyState, LoadingState } from '@/components/ScreenStates';
 import { useIsOffline } from '@/hooks/useAppContext';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { ScreenProps } from '@/navigation/routes';
-import { SPACING, useAppTheme } from '@/theme/theme';
 import { SubtotalAndShipping } from './AmountRows';
 import { FreeShippingMeter } from './FreeShippingMeter';
 import { ProductCard } from './ProductCard';
@@ -23,14 +23,14 @@ function CartFooter({ cart: { items, idempotencyKey } }: { cart: PricedCart }): 
   const navigation = useNavigation();
   const totals = computeTotals(items);
   return (
-    <View style={[styles.footer, { borderColor: useAppTheme().colors.outlineVariant }]}>
+    <>
       <SubtotalAndShipping totals={totals} />
       <ActionButton
         label={t('shop.goToCheckout', { amount: formatPaise(totals.totalPaise) })}
         isDisabled={useIsOffline()}
         onPress={() => navigation.navigate('Checkout', { items, idempotencyKey })}
       />
-    </View>
+    </>
   );
 }
 
@@ -39,6 +39,11 @@ export function ShopScreen({ navigation }: ScreenProps<'Shop'>): ReactElement {
   const isOffline = useIsOffline();
   const products = useProducts();
   const cart = useCart(products.items);
+  const { subtotalPaise } = computeTotals(cart?.items ?? []);
+  const hasMeter = cart && products.items.length > 0 && !isOffline;
+  // With large text, a pinned meter and the footer would leave little room for the products.
+  const isMeterPinned = !useHasLargeText();
+  const hasListMeter = hasMeter && !isMeterPinned;
 
   const emptyState = (
     <EmptyState icon="store-outline" title={t('shop.emptyTitle')} body={t('shop.emptyBody')}>
@@ -60,18 +65,22 @@ export function ShopScreen({ navigation }: ScreenProps<'Shop'>): ReactElement {
         icon: 'package-variant-closed',
         onPress: () => navigation.navigate('Orders', undefined, { pop: true }),
       }}
+      footer={cart && cart.items.length > 0 && <CartFooter cart={cart} />}
     >
-      {cart && products.items.length > 0 && !isOffline && (
-        <FreeShippingMeter subtotalPaise={computeTotals(cart.items).subtotalPaise} />
-      )}
+      {hasMeter && isMeterPinned && <FreeShippingMeter isStrip subtotalPaise={subtotalPaise} />}
       {cart ? (
         <PagedList
           list={products}
           layout="cards"
           emptyState={emptyState}
           header={
-            cart.hasUnavailableItems ? (
-              <InlineNotice tone="warning" text={t('shop.unavailableItems')} />
+            hasListMeter || cart.hasUnavailableItems ? (
+              <View style={styles.header}>
+                {hasListMeter && <FreeShippingMeter subtotalPaise={subtotalPaise} />}
+                {cart.hasUnavailableItems && (
+                  <InlineNotice tone="warning" text={t('shop.unavailableItems')} />
+                )}
+              </View>
             ) : undefined
           }
           renderItem={(product) => (
@@ -85,11 +94,8 @@ export function ShopScreen({ navigation }: ScreenProps<'Shop'>): ReactElement {
       ) : (
         <LoadingState />
       )}
-      {cart && cart.items.length > 0 && <CartFooter cart={cart} />}
     </ScreenFrame>
   );
 }
 
-const styles = StyleSheet.create({
-  footer: { borderTopWidth: 1, padding: SPACING.md, paddingTop: 12, gap: SPACING.sm },
-});
+const styles = StyleSheet.create({ header: { gap: 12 } });

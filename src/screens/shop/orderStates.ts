@@ -2,8 +2,9 @@ import { isAwaitingPayment, type Order, type OrderStatus } from '@dastak/domain/
 import type { IconName } from '@/components/AppIcon';
 import type { Tone } from '@/theme/theme';
 
-/** An order's status as its owner sees it: an unpaid online order has two states of its own. */
-export type OrderDisplayState = OrderStatus | 'awaitingPayment' | 'awaitingConfirmation';
+/** An order's status as its owner sees it: an unpaid online order and a lost or returned parcel have states of their own. */
+export type OrderDisplayState =
+  OrderStatus | 'awaitingPayment' | 'awaitingConfirmation' | 'notDelivered';
 
 export const ORDER_STATE_STYLES: Record<OrderDisplayState, { icon: IconName; tone: Tone }> = {
   awaitingPayment: { icon: 'currency-inr', tone: 'warning' },
@@ -13,9 +14,11 @@ export const ORDER_STATE_STYLES: Record<OrderDisplayState, { icon: IconName; ton
   shipped: { icon: 'truck-outline', tone: 'primary' },
   delivered: { icon: 'check-circle', tone: 'success' },
   cancelled: { icon: 'close-circle-outline', tone: 'neutral' },
+  notDelivered: { icon: 'truck-remove-outline', tone: 'error' },
 };
 
 export function getDisplayState(order: Order): OrderDisplayState {
+  if (order.status === 'cancelled' && order.shippedAt !== null) return 'notDelivered';
   if (!isAwaitingPayment(order)) return order.status;
   return order.paymentReportedAt === null ? 'awaitingPayment' : 'awaitingConfirmation';
 }

@@ -24,7 +24,7 @@ import { useTag } from '@/hooks/useTag';
 import type { ScreenProps } from '@/navigation/routes';
 import { MissingTagState } from '@/screens/tags/MissingTagState';
 import { callFunction } from '@/services/firebase/callFunction';
-import { RADIUS } from '@/theme/theme';
+import { RADIUS, SPACING } from '@/theme/theme';
 import { TagImage } from './TagImage';
 
 const EXPORT_TIMEOUT_MS = 10_000;
@@ -94,20 +94,22 @@ function ShareTagContent({ tagId, tagCode }: { tagId: string; tagCode: string })
       >
         <TagImage ref={svgRef} tagCode={tagCode} />
       </View>
-      <ActionButton
-        icon="printer-outline"
-        label={t('stickers.sharePdf')}
-        isBusy={pdfSharing.isBusy}
-        isDisabled={isOffline}
-        onPress={pdfSharing.start}
-      />
-      <ActionButton
-        variant="outlined"
-        icon="image-outline"
-        label={t('stickers.shareImage')}
-        isBusy={pngSharing.isBusy}
-        onPress={pngSharing.start}
-      />
+      <View style={styles.actions}>
+        <ActionButton
+          icon="printer-outline"
+          label={t('stickers.sharePdf')}
+          isBusy={pdfSharing.isBusy}
+          isDisabled={isOffline}
+          onPress={pdfSharing.start}
+        />
+        <ActionButton
+          variant="outlined"
+          icon="image-outline"
+          label={t('stickers.shareImage')}
+          isBusy={pngSharing.isBusy}
+          onPress={pngSharing.start}
+        />
+      </View>
       <PrintSizeList />
     </ScrollContent>
   );
@@ -131,4 +133,5 @@ export function ShareTagScreen({ route }: ScreenProps<'ShareTag'>): ReactElement
 
 const styles = StyleSheet.create({
   preview: { alignSelf: 'center', borderRadius: RADIUS.card, overflow: 'hidden' },
+  actions: { gap: SPACING.sm },
 });

@@ -6,11 +6,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
-import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { ConfirmButton } from '@/components/ConfirmButton';
 import { InlineNotice } from '@/components/InlineNotice';
 import { SwitchRow } from '@/components/ListRow';
+import { NumberText } from '@/components/NumberText';
 import { QrCodeCard } from '@/components/QrCodeCard';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScrollContent } from '@/components/ScrollContent';
@@ -18,6 +18,7 @@ import { useAction } from '@/hooks/useAction';
 import { useIsOffline, useLanguage, useOwnerScope } from '@/hooks/useAppContext';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useTag } from '@/hooks/useTag';
+import { preventLineBreaks } from '@/locales/preventLineBreaks';
 import type { ScreenProps } from '@/navigation/routes';
 import type { WithId } from '@/services/dependencies';
 import { callFunction } from '@/services/firebase/callFunction';
@@ -70,11 +71,15 @@ function TagDetailContent({ tag }: { tag: WithId<Tag> }): ReactElement {
       )}
       <QrCodeCard tagCode={tag.code} />
       <View style={styles.summary}>
-        <AppText variant="titleMedium">
-          {tag.vehicleNumber === null
-            ? categoryName
-            : `${categoryName} · ${formatVehicleNumber(tag.vehicleNumber)}`}
-        </AppText>
+        <NumberText variant="titleMedium">
+          {categoryName}
+          {tag.vehicleNumber !== null && (
+            <NumberText
+              variant="bodyMedium"
+              color="onSurfaceVariant"
+            >{` · ${preventLineBreaks(formatVehicleNumber(tag.vehicleNumber))}`}</NumberText>
+          )}
+        </NumberText>
         <TagStatusChip status={tag.status} />
       </View>
       <ActionButton

@@ -32,8 +32,7 @@ function TagCard({ tag }: { tag: WithId<Tag> }): ReactElement {
             ? t('tags.neverScanned')
             : t('tags.lastScan', { time: formatRelative(tag.lastScanAt) })
         }
-        badge={<TagStatusChip status={tag.status} />}
-        trailing={null}
+        chip={<TagStatusChip status={tag.status} />}
         onPress={() => navigation.navigate('TagDetail', { tagId: tag.id })}
       />
     </Card>

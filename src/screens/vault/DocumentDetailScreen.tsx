@@ -17,6 +17,7 @@ import { useAction } from '@/hooks/useAction';
 import { useIsOffline, useOwner, useOwnerScope } from '@/hooks/useAppContext';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useDateFormats } from '@/hooks/useDateFormats';
+import { preventLineBreaks } from '@/locales/preventLineBreaks';
 import type { ScreenProps } from '@/navigation/routes';
 import type { WithId } from '@/services/dependencies';
 import { callFunction } from '@/services/firebase/callFunction';
@@ -34,8 +35,7 @@ function AccessPanel({ document }: DocumentProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  // A line break inside the number would split it.
-  const phone = useOwner()?.maskedPhone.replaceAll(' ', '\u00a0') ?? '';
+  const phone = preventLineBreaks(useOwner()?.maskedPhone ?? '');
   const { unlock, hasPendingCode, sendCode } = useVaultAccess(document.id);
   const opening = useAction(async () => {
     const parameters = { docId: document.id, title: document.title };

@@ -11,9 +11,12 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import { DOCUMENT_ICONS } from './documentIcons';
 
-function ExpiryChip({ status }: { status: ExpiryStatus }): ReactElement | null {
+function ExpiryChip({
+  status,
+}: {
+  status: Exclude<ExpiryStatus, { state: 'valid' }>;
+}): ReactElement {
   const { t } = useTranslation();
-  if (status.state === 'valid') return null;
   if (status.state === 'expired')
     return <StatusChip tone="error" icon="alert-circle" label={t('vault.expired')} />;
   const dayCount = status.remainingDayCount;
@@ -44,10 +47,9 @@ export function DocumentRow({ document, onPress }: DocumentRowProps): ReactEleme
           ? t('vault.noExpiry')
           : t(dateKey, { date: formatDate(parseISO(expiresOn)) })
       }
+      chip={status.state === 'valid' ? undefined : <ExpiryChip status={status} />}
       trailing={onPress && <AppIcon name="lock-outline" color="onSurfaceVariant" />}
       onPress={onPress}
-    >
-      <ExpiryChip status={status} />
-    </ListRow>
+    />
   );
 }

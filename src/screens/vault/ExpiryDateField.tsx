@@ -6,11 +6,12 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/components/AppIcon';
-import { AppText } from '@/components/AppText';
 import { FieldLayout } from '@/components/FormTextField';
+import { NumberText } from '@/components/NumberText';
 import { PressableArea } from '@/components/PressableArea';
 import { useDependencies, useLanguage } from '@/hooks/useAppContext';
 import { useDateFormats } from '@/hooks/useDateFormats';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
 
 export function ExpiryDateField({ control }: { control: Control<DocumentDetails> }): ReactElement {
@@ -18,6 +19,7 @@ export function ExpiryDateField({ control }: { control: Control<DocumentDetails>
   const { colors } = useAppTheme();
   const { formatDate } = useDateFormats();
   const language = useLanguage();
+  const hasLargeText = useHasLargeText();
   const { DatePicker } = useDependencies().device.vault;
   const { field } = useController({ control, name: 'expiresOn' });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -44,8 +46,8 @@ export function ExpiryDateField({ control }: { control: Control<DocumentDetails>
           onPress={togglePicker}
           style={styles.value}
         >
-          <AppIcon name="calendar-month-outline" />
-          <AppText color={date ? 'onSurface' : 'hint'}>{dateText}</AppText>
+          {!hasLargeText && <AppIcon name="calendar-month-outline" />}
+          <NumberText color={date ? 'onSurface' : 'hint'}>{dateText}</NumberText>
         </PressableArea>
         {date && (
           <PressableArea

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
 import { IconTile } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
@@ -8,6 +8,9 @@ import { Card } from '@/components/Card';
 import { buildDataUri, type VaultFile } from '@/services/vault/importFile';
 import { RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
 import { useFileDescription } from './useFileDescription';
+
+/** Multiplied by the font scale, so that the button wraps below large text. */
+const MIN_DESCRIPTION_WIDTH = 160;
 
 interface PickedFileCardProps {
   file: VaultFile;
@@ -17,13 +20,14 @@ interface PickedFileCardProps {
 export function PickedFileCard({ file, onReplace }: PickedFileCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const description = useFileDescription(file.contentType, file.bytes.length);
   const isPdf = file.contentType === 'application/pdf';
   const source = useMemo(() => (isPdf ? null : { uri: buildDataUri(file) }), [file, isPdf]);
   return (
     <Card>
       <View style={styles.row}>
-        <View style={styles.description}>
+        <View style={[styles.description, { flexBasis: MIN_DESCRIPTION_WIDTH * fontScale }]}>
           {source ? (
             <Image
               accessible
@@ -48,14 +52,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
+    justifyContent: 'center',
     paddingVertical: SPACING.sm,
     paddingLeft: SPACING.sm,
   },
   description: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 160,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
+import { PinnedArea } from '@/components/PinnedArea';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { EmptyState, FailureState } from '@/components/ScreenStates';
 import { useShowNotice } from '@/hooks/useAppContext';
@@ -31,12 +32,12 @@ function Countdown({ remainingMs }: { remainingMs: number }): ReactElement {
   const { text, container } =
     TONE_ROLES[secondCount > WARNING_SECOND_COUNT ? 'primary' : 'warning'];
   return (
-    <View role="timer" style={[styles.countdown, { backgroundColor: colors[container] }]}>
+    <PinnedArea role="timer" style={[styles.countdown, { backgroundColor: colors[container] }]}>
       <AppIcon name="timer-lock-outline" color={text} />
       <AppText variant="labelLarge" color={text} style={styles.time}>
         {t('vault.locksIn', { time })}
       </AppText>
-    </View>
+    </PinnedArea>
   );
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon, type IconName } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
+import { PinnedArea } from '@/components/PinnedArea';
 import { PressableArea } from '@/components/PressableArea';
 import { ICON_SIZE, RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
 
@@ -49,7 +50,7 @@ export function ZoomFrame({
   return (
     <>
       <View style={[styles.viewport, { backgroundColor: colors.outlineVariant }]}>{children}</View>
-      <View style={styles.toolbar}>
+      <PinnedArea style={[styles.toolbar, { borderColor: colors.outlineVariant }]}>
         <ZoomButton
           label={t('vault.zoomOut')}
           icon="magnify-minus-outline"
@@ -65,7 +66,7 @@ export function ZoomFrame({
           isDisabled={scale >= MAX_SCALE}
           onPress={() => onScaleChange(Math.min(MAX_SCALE, scale + 1))}
         />
-      </View>
+      </PinnedArea>
     </>
   );
 }
@@ -73,6 +74,7 @@ export function ZoomFrame({
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
   toolbar: {
+    borderTopWidth: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

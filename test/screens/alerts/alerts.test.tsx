@@ -1,11 +1,13 @@
-import { DAY_MS, MINUTE_MS } from '@dastak/domain/durations';
+import { MINUTE_MS } from '@dastak/domain/durations';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { subDays } from 'date-fns/subDays';
 import { signOut } from 'firebase/auth';
 import type { NotificationPermissionStatus } from '@/services/device/notification/NotificationDevice';
 import { createFakeDevice } from '../../fakes/device/createFakeDevice';
-import { closeApps, enterText, openTab, press, renderApp } from '../../support/app/renderApp';
-import { dependencies, getLatestCode, seed } from '../../support/app/server';
+import { closeApps, openTab, press, renderApp } from '../../support/app/renderApp';
+import { dependencies, seed } from '../../support/app/server';
 import { openAlerts, seedOwnerWithTag, waitForOwnerFields } from '../../support/app/alerts';
+import { signIn } from '../../support/app/signIn';
 
 function createDeviceWithPermission(status: NotificationPermissionStatus) {
   const device = createFakeDevice();
@@ -22,7 +24,7 @@ async function openAlertsWith(overrides: Parameters<typeof seed.seedScanEvent>[2
 
 describe('list', () => {
   test('alerts are listed newest first, under their day', async () => {
-    const at = seed.getTimeBefore(dependencies, DAY_MS);
+    const at = seed.getTimeBefore(dependencies, Date.now() - subDays(Date.now(), 1).getTime());
     const { tag } = await openAlertsWith({ message: 'Older', at });
     await seed.seedScanEvent(dependencies, tag, { message: 'Newer' });
 
@@ -133,7 +135,7 @@ describe('notifications', () => {
     await press(/White Swift/);
     act(() => device.notifications.press({ kind: 'scanEvent', id }));
 
-    await screen.findByText('From your notification');
+    await screen.findByText(/From your notification/);
     expect(screen.getAllByText(/^(Pressed|Newer)$/)[0]).toHaveTextContent('Pressed');
     expect(await screen.findByRole('tab', { name: 'Alerts, 1 unread' })).toBeSelected();
   });
@@ -149,10 +151,7 @@ describe('permission and opt-in', () => {
   test('WhatsApp is offered after a sign-in with a code', async () => {
     const owner = await seed.seedOwner(dependencies);
     await renderApp();
-    await enterText('Mobile number', owner.phone);
-    await press('Send code');
-    await screen.findByText('Enter your code');
-    await enterText('6-digit code', await getLatestCode(owner.phone));
+    await signIn(owner.phone);
     await press('Turn on WhatsApp');
     await waitForOwnerFields(owner, { whatsappOptIn: true });
   });

@@ -1,8 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { SeededOwner } from '../../../dev/demo/seedOwner';
+import type * as ParcelModule from '../../../functions/src/orders/undeliveredParcels';
 import { closeApps, press } from '../../support/app/renderApp';
-import { dependencies, setFault } from '../../support/app/server';
+import { dependencies, requireInNode, setFault } from '../../support/app/server';
 import { enterAddress, openShopScreen, seedBuyer, shopSeed } from '../../support/app/shop';
+
+const { markParcelLost } = requireInNode<typeof ParcelModule>(
+  'functions/src/orders/undeliveredParcels.ts',
+);
 
 let owner: SeededOwner;
 
@@ -119,4 +124,11 @@ test('a shipped order has a tracking number to copy, and no Cancel', async () =>
   await press(/Copy tracking number/);
   expect(device.copiedTexts).toEqual([order.trackingNo]);
   expect(screen.queryByText('Cancel order')).toBeNull();
+});
+
+test('a lost parcel reads "Not delivered" in the heading and the timeline', async () => {
+  const { order } = await openOrder(2);
+  await markParcelLost(dependencies, order.id);
+  await screen.findByRole('heading', { name: 'Not delivered' });
+  expect(screen.getAllByText('Not delivered')).toHaveLength(2);
 });
