@@ -6,6 +6,7 @@ import { createApp } from '@/app/createApp';
 import { createFirebaseClients } from '@/services/firebase/createFirebaseClients';
 import { createFakeDevice, type FakeDevice } from '../../test/fakes/device/createFakeDevice';
 import { connectToEmulators, DEVELOPMENT_APP_CONFIG as config } from '../connectToEmulators';
+import { createPreviewPdfView } from './createPreviewPdfView';
 
 declare global {
   interface Window {
@@ -26,6 +27,7 @@ async function startPreview(): Promise<void> {
     }).click();
     return Promise.resolve();
   };
+  device.vault.PdfView = createPreviewPdfView(device.vault.PdfView);
   const firebase = connectToEmulators(createFirebaseClients(config, browserSessionPersistence));
 
   window.dastakPreview = {

@@ -7,11 +7,12 @@ import type { Dependencies } from '../../functions/src/dependencies';
 import { runCommand } from '../../scripts/runCommand';
 import { generateClientAddress } from '../../test/support/clientAddress';
 import { PHONE_USER_AGENT } from '../../test/support/phoneUserAgent';
+import { FUNCTIONS_URL } from '../addresses';
 import { requestConsole } from '../console/consoleClient';
 import { launchBrowser } from '../stack/launchBrowser';
 import { runWithStack } from '../stack/runWithStack';
 import type { Scene } from './scene';
-import { captureVariant, VARIANTS, VIEWPORT_HEIGHT } from './variants';
+import { captureVariant, DEFAULT_VIEWPORT, VARIANTS } from './variants';
 
 const SCENE_DIRECTORY = 'dev/screenshots/scenes';
 const OUTPUT_DIRECTORY = '.dastak/screenshots';
@@ -29,12 +30,12 @@ async function runScene(
   const { default: scene } = (await import(`./scenes/${sceneName}.ts`)) as { default: Scene };
   const page = await browser.newPage({
     userAgent: PHONE_USER_AGENT,
-    viewport: { width: 360, height: VIEWPORT_HEIGHT },
+    viewport: DEFAULT_VIEWPORT,
     timezoneId: 'Asia/Kolkata',
     reducedMotion: 'reduce',
   });
   const clientAddress = generateClientAddress();
-  await page.route(/:5001\//, (route) =>
+  await page.route(`${FUNCTIONS_URL}/**`, (route) =>
     route.continue({ headers: { ...route.request().headers(), 'x-forwarded-for': clientAddress } }),
   );
   page.setDefaultTimeout(20_000);
@@ -81,13 +82,17 @@ async function writeSheets(browser: Browser, sheets: Sheets): Promise<void> {
   }
 }
 
-/** Arguments are scene names; without any, every scene runs. A failed scene does not stop the others. */
-async function captureScenes(dependencies: Dependencies): Promise<void> {
-  const requestedNames = process.argv.slice(2);
-  const sceneNames =
-    requestedNames.length > 0
-      ? requestedNames
-      : (await readdir(SCENE_DIRECTORY)).map((fileName) => parse(fileName).name);
+/** Returns `requestedNames`, or every scene's name if it is empty. */
+async function selectScenes(requestedNames: string[]): Promise<string[]> {
+  const sceneNames = (await readdir(SCENE_DIRECTORY)).map((fileName) => parse(fileName).name);
+  const unknownName = requestedNames.find((name) => !sceneNames.includes(name));
+  if (unknownName !== undefined)
+    throw new Error(`scene=${unknownName} is not one of ${sceneNames.join(', ')}`);
+  return requestedNames.length > 0 ? requestedNames : sceneNames;
+}
+
+/** A failed scene does not stop the others. */
+async function captureScenes(dependencies: Dependencies, sceneNames: string[]): Promise<void> {
   await mkdir(join(OUTPUT_DIRECTORY, 'single'), { recursive: true });
   const browser = await launchBrowser();
   for (const sceneName of sceneNames) {
@@ -105,4 +110,7 @@ async function captureScenes(dependencies: Dependencies): Promise<void> {
   await browser.close();
 }
 
-runCommand(() => runWithStack(captureScenes));
+runCommand(async () => {
+  const sceneNames = await selectScenes(process.argv.slice(2));
+  await runWithStack((dependencies) => captureScenes(dependencies, sceneNames));
+});

@@ -1,9 +1,13 @@
 import type { Language } from '@dastak/domain/language';
 import type { TFunction } from 'i18next';
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
+import type { NotificationPermissionStatus } from '@/services/device/notification/NotificationDevice';
 import type { Dependencies } from '../../functions/src/dependencies';
+import { findLatestCode } from '../../test/support/oneTimeCodes';
 import { CONSOLE_URL } from '../addresses';
+import { requestConsole } from '../console/consoleClient';
 import type { SeededOwner } from '../demo/seedOwner';
+import type { SentMessage } from '../fakes/fakeServices';
 
 export interface SceneContext {
   page: Page;
@@ -44,4 +48,37 @@ export function waitForText({ page }: SceneContext, text: string): Promise<void>
 
 export async function setConnected({ page }: SceneContext, isConnected: boolean): Promise<void> {
   await page.evaluate(`dastakPreview.setConnected(${isConnected})`);
+}
+
+/** Scrolls the last visible element whose text is `text` to the top. */
+export async function scrollToText({ page }: SceneContext, text: string): Promise<void> {
+  const element = page.getByText(text, { exact: true }).filter({ visible: true }).last();
+  await element.evaluate((node) => node.scrollIntoView());
+}
+
+function getCodeField({ page, t }: SceneContext): Locator {
+  return page.getByRole('textbox', { name: t('common.codeLabel') });
+}
+
+export function enterCode(context: SceneContext, code: string): Promise<void> {
+  return getCodeField(context).fill(code);
+}
+
+/** Waits for the code form, then enters the code from the latest SMS to the owner. */
+export async function enterLatestCode(
+  context: SceneContext,
+  { phone }: SeededOwner,
+): Promise<void> {
+  await getCodeField(context).waitFor({ state: 'attached' });
+  const messages = await requestConsole<SentMessage[]>('GET', 'messages');
+  await enterCode(context, findLatestCode(messages.filter(({ to }) => to === phone)));
+}
+
+export async function setNotificationPermission(
+  { page }: SceneContext,
+  status: NotificationPermissionStatus,
+): Promise<void> {
+  await page.evaluate(
+    `dastakPreview.device.notifications.permissionStore.setState({ status: '${status}' })`,
+  );
 }

@@ -1,13 +1,19 @@
 import { COLLECTION_TEXTS, DATA_PROMISE } from '@dastak/domain/account/privacyTexts';
 import { FUNCTIONS_URL } from '../../addresses';
-import { requestConsole } from '../../console/consoleClient';
 import { seedHistory } from '../../demo/seedHistory';
 import { seedOwner, seedTag, type SeededOwner } from '../../demo/seedOwner';
 import { payOrder, seedOrder, seedProducts } from '../../demo/seedShopDemo';
 import { seedVaultDocument } from '../../demo/seedVaultDocument';
-import type { SentMessage } from '../../fakes/fakeServices';
 import { runWithoutTriggers } from '../../stack/runWithoutTriggers';
-import { clickControl, openPreview, setConnected, waitForText, type SceneContext } from '../scene';
+import {
+  clickControl,
+  enterLatestCode,
+  openPreview,
+  scrollToText,
+  setConnected,
+  waitForText,
+  type SceneContext,
+} from '../scene';
 
 async function seedAccount({ dependencies, language }: SceneContext): Promise<SeededOwner> {
   const owner = await seedOwner(dependencies, { language });
@@ -21,13 +27,6 @@ async function seedAccount({ dependencies, language }: SceneContext): Promise<Se
   await seedProducts(dependencies);
   await payOrder(dependencies, await seedOrder(dependencies, owner));
   return owner;
-}
-
-async function scrollToText({ page }: SceneContext, text: string): Promise<void> {
-  await page
-    .getByText(text, { exact: true })
-    .last()
-    .evaluate((element: { scrollIntoView: () => void }) => element.scrollIntoView());
 }
 
 async function captureYourData(context: SceneContext): Promise<void> {
@@ -57,8 +56,8 @@ async function captureYourData(context: SceneContext): Promise<void> {
   await capture('data-end');
 }
 
-async function captureDeletion(context: SceneContext, { phone }: SeededOwner): Promise<void> {
-  const { page, t, capture } = context;
+async function captureDeletion(context: SceneContext, owner: SeededOwner): Promise<void> {
+  const { t, capture } = context;
   await clickControl(context, t('account.deleteAccount'));
   await waitForText(context, t('account.viewOrders'));
   await capture('delete');
@@ -66,11 +65,7 @@ async function captureDeletion(context: SceneContext, { phone }: SeededOwner): P
   await capture('delete-end');
 
   await clickControl(context, t('account.sendCode'));
-  await waitForText(context, t('account.codeSentTo'));
-  const messages = await requestConsole<SentMessage[]>('GET', 'messages');
-  await page
-    .getByLabel(t('common.codeLabel'))
-    .fill(messages.findLast(({ to }) => to === phone)?.text ?? '');
+  await enterLatestCode(context, owner);
   await capture('delete-code');
   await clickControl(context, t('account.deleteAccount'));
   await waitForText(context, t('account.deleted'));

@@ -1,31 +1,16 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@dastak/domain/durations';
 import { REPLY_TEXTS } from '@dastak/domain/scans/presets';
-import type { NotificationPermissionStatus } from '@/services/device/notification/NotificationDevice';
 import { getOwnerReference } from '../../../functions/src/auth/owners';
-import { requestConsole } from '../../console/consoleClient';
 import { getTimeBefore, seedOwner, seedScanEvent, seedTag } from '../../demo/seedOwner';
-import type { SentMessage } from '../../fakes/fakeServices';
-import { clickControl, openPreview, setConnected, waitForText, type SceneContext } from '../scene';
-
-async function setPermission(
-  { page }: SceneContext,
-  status: NotificationPermissionStatus,
-): Promise<void> {
-  await page.evaluate(
-    `dastakPreview.device.notifications.permissionStore.setState({ status: '${status}' })`,
-  );
-}
-
-async function signInWithCode(context: SceneContext, phone: string): Promise<void> {
-  const { page, t } = context;
-  await openPreview(context);
-  await page.getByLabel(t('auth.phoneLabel')).fill(phone);
-  await clickControl(context, t('auth.sendCode'));
-  await waitForText(context, t('auth.codeTitle'));
-  const messages = await requestConsole<SentMessage[]>('GET', 'messages');
-  const code = messages.find(({ to }) => to === phone)?.text.match(/\d{6}/)?.[0];
-  await page.getByLabel(t('common.codeLabel')).fill(code ?? '');
-}
+import {
+  clickControl,
+  enterLatestCode,
+  openPreview,
+  setConnected,
+  setNotificationPermission,
+  waitForText,
+  type SceneContext,
+} from '../scene';
 
 export default async function captureAlerts(context: SceneContext): Promise<void> {
   const { page, t, language, dependencies, capture } = context;
@@ -36,7 +21,10 @@ export default async function captureAlerts(context: SceneContext): Promise<void
     label: 'Blue suitcase with the broken wheel',
     category: 'luggage',
   });
-  await signInWithCode(context, owner.phone);
+  await openPreview(context);
+  await page.getByLabel(t('auth.phoneLabel')).fill(owner.phone);
+  await clickControl(context, t('auth.sendCode'));
+  await enterLatestCode(context, owner);
   await waitForText(context, t('alerts.whatsAppTitle'));
   await capture('whatsapp-offer');
   await clickControl(context, t('alerts.notNow'));
@@ -44,12 +32,12 @@ export default async function captureAlerts(context: SceneContext): Promise<void
   await waitForText(context, t('alerts.emptyTitle'));
   await capture('empty');
 
-  await setPermission(context, 'undetermined');
+  await setNotificationPermission(context, 'undetermined');
   await waitForText(context, t('alerts.permissionReason'));
   await capture('permission-request');
   await clickControl(context, t('alerts.notNow'));
   await capture('permission-undetermined');
-  await setPermission(context, 'granted');
+  await setNotificationPermission(context, 'granted');
 
   const oldAlertId = await seedScanEvent(dependencies, bag, {
     message: 'Terminal 2, belt 4\nमैंने इसे हेल्प डेस्क पर जमा कर दिया है।',
@@ -83,16 +71,16 @@ export default async function captureAlerts(context: SceneContext): Promise<void
   await waitForText(context, t('alerts.changeReply'));
   await capture('replied');
 
-  await setPermission(context, 'denied');
+  await setNotificationPermission(context, 'denied');
   await capture('denied');
   await getOwnerReference(dependencies, owner.ownerId).update({ whatsappOptIn: true });
   await waitForText(context, t('alerts.openSettings'));
   await capture('denied-whatsapp');
-  await setPermission(context, 'granted');
+  await setNotificationPermission(context, 'granted');
 
   await page.evaluate(
     `dastakPreview.device.notifications.press({ kind: 'scanEvent', id: '${oldAlertId}' })`,
   );
-  await waitForText(context, t('alerts.fromNotification'));
+  await waitForText(context, t('alerts.fromNotification', { day: '' }));
   await capture('from-notification');
 }

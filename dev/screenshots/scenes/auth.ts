@@ -1,5 +1,5 @@
 import { generatePhone } from '../../demo/seedOwner';
-import { clickControl, openPreview, waitForText, type SceneContext } from '../scene';
+import { clickControl, enterCode, openPreview, waitForText, type SceneContext } from '../scene';
 
 export default async function captureSignIn(context: SceneContext): Promise<void> {
   const { page, t, capture } = context;
@@ -14,9 +14,9 @@ export default async function captureSignIn(context: SceneContext): Promise<void
 
   await page.getByLabel(t('auth.phoneLabel')).fill(generatePhone());
   await clickControl(context, t('auth.sendCode'));
-  await page.getByLabel(t('common.codeLabel')).fill('000000');
+  await enterCode(context, '000000');
   await waitForText(context, t('errors.codeIncorrect', { remainingAttempts: 4 }));
   await capture('code-incorrect');
-  await page.getByLabel(t('common.codeLabel')).fill('417');
+  await enterCode(context, '417');
   await capture('code');
 }

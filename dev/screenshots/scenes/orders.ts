@@ -1,6 +1,26 @@
+import type { OrderWithId } from '../../../functions/src/orders/orders';
+import { markParcelLost } from '../../../functions/src/orders/undeliveredParcels';
 import { seedOwner } from '../../demo/seedOwner';
 import { advanceOrder, seedOrder, seedProducts } from '../../demo/seedShopDemo';
-import { clickControl, openPreview, waitForText, type SceneContext } from '../scene';
+import {
+  clickControl,
+  openPreview,
+  scrollToText,
+  setConnected,
+  waitForText,
+  type SceneContext,
+} from '../scene';
+
+async function captureLostParcel(context: SceneContext, unpaidOrder: OrderWithId): Promise<void> {
+  const { t, dependencies, capture } = context;
+  await clickControl(context, t('orders.states.awaitingPayment'));
+  await advanceOrder(dependencies, await advanceOrder(dependencies, unpaidOrder));
+  await markParcelLost(dependencies, unpaidOrder.id);
+  await waitForText(context, t('orders.stateBodies.notDelivered'));
+  await capture('not-delivered');
+  await scrollToText(context, t('orders.progressSection'));
+  await capture('timeline');
+}
 
 export default async function captureOrders(context: SceneContext): Promise<void> {
   const { page, t, language, dependencies, capture } = context;
@@ -26,7 +46,7 @@ export default async function captureOrders(context: SceneContext): Promise<void
   await advanceOrder(dependencies, shippedOrder);
   await waitForText(context, t('orders.linkStickers'));
   await capture('delivered');
-  await page.getByText(t('orders.deliverySection')).evaluate((node) => node.scrollIntoView());
+  await scrollToText(context, t('orders.deliverySection'));
   await capture('items-and-address');
   await clickControl(context, t('common.back'));
 
@@ -34,6 +54,9 @@ export default async function captureOrders(context: SceneContext): Promise<void
   await clickControl(context, t('orders.states.awaitingPayment'));
   await waitForText(context, t('orders.payNow'));
   await capture('unpaid');
+  await setConnected(context, false);
+  await capture('offline');
+  await setConnected(context, true);
   await page.evaluate('void (dastakPreview.device.links.open = () => Promise.reject(new Error()))');
   await clickControl(context, t('orders.payNow'));
   await waitForText(context, t('orders.scanToPayTitle'));
@@ -51,7 +74,10 @@ export default async function captureOrders(context: SceneContext): Promise<void
   await waitForText(context, t('orders.refundDueBody'));
   await capture('refund-due');
   await clickControl(context, t('common.back'));
-  await seedOrder(dependencies, owner, { items: [{ productId: 'family-pack', qty: 1 }] });
+  const unpaidOrder = await seedOrder(dependencies, owner, {
+    items: [{ productId: 'family-pack', qty: 1 }],
+  });
   await waitForText(context, t('orders.states.awaitingPayment'));
   await capture('list');
+  await captureLostParcel(context, unpaidOrder);
 }

@@ -1,5 +1,13 @@
 import { seedOwner } from '../../demo/seedOwner';
-import { clickControl, openPreview, setConnected, waitForText, type SceneContext } from '../scene';
+import {
+  clickControl,
+  openPreview,
+  scrollToText,
+  setConnected,
+  setNotificationPermission,
+  waitForText,
+  type SceneContext,
+} from '../scene';
 
 export default async function captureSettings(context: SceneContext): Promise<void> {
   const { page, t, language, dependencies, capture } = context;
@@ -13,6 +21,10 @@ export default async function captureSettings(context: SceneContext): Promise<vo
   await clickControl(context, t('settings.smsHint'), 'switch');
   await page.getByText(t('settings.noChannel')).scrollIntoViewIfNeeded();
   await capture('channels');
+  await setNotificationPermission(context, 'denied');
+  await scrollToText(context, t('settings.pushDenied'));
+  await capture('notifications-denied');
+  await setNotificationPermission(context, 'granted');
   await clickControl(context, t('settings.signOut'));
   await capture('sign-out');
   await clickControl(context, t('common.cancel'));

@@ -2,12 +2,14 @@ import { replaceCatalogue } from '../../../functions/src/operator/productFile';
 import { getProductCollection } from '../../../functions/src/orders/orders';
 import { seedOwner } from '../../demo/seedOwner';
 import { seedOrder, seedProducts } from '../../demo/seedShopDemo';
-import { clickControl, openPreview, setConnected, waitForText, type SceneContext } from '../scene';
-
-async function scrollToText({ page }: SceneContext, text: string): Promise<void> {
-  const element = page.getByText(text, { exact: true }).filter({ visible: true }).last();
-  await element.evaluate((node) => node.scrollIntoView());
-}
+import {
+  clickControl,
+  openPreview,
+  scrollToText,
+  setConnected,
+  waitForText,
+  type SceneContext,
+} from '../scene';
 
 export default async function captureShop(context: SceneContext): Promise<void> {
   const { t, language, dependencies, capture } = context;
@@ -56,5 +58,11 @@ export default async function captureShop(context: SceneContext): Promise<void> 
   await clickControl(context, t('shop.submit.online', { amount: '₹2,629' }));
   await waitForText(context, t('shop.priceChangedTitle'));
   await capture('price-changed');
+
+  await products.doc('car-sticker').delete();
+  await clickControl(context, t('common.cancel'));
+  await clickControl(context, t('common.back'));
+  await context.page.getByText(t('shop.unavailableItems')).scrollIntoViewIfNeeded();
+  await capture('unavailable-item');
   await seedProducts(dependencies);
 }

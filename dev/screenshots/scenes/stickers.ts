@@ -2,7 +2,14 @@ import { buildScanUrl } from '@dastak/domain/tags/tagCode';
 import { FUNCTIONS_URL } from '../../addresses';
 import { seedOwner, seedTag } from '../../demo/seedOwner';
 import { seedSticker } from '../../demo/seedSticker';
-import { clickControl, openPreview, setConnected, waitForText, type SceneContext } from '../scene';
+import {
+  clickControl,
+  openPreview,
+  scrollToText,
+  setConnected,
+  waitForText,
+  type SceneContext,
+} from '../scene';
 
 async function presentQrCode({ page }: SceneContext, content: string): Promise<void> {
   await page.evaluate(`dastakPreview.device.camera.props.onRead(${JSON.stringify(content)})`);
@@ -64,6 +71,6 @@ export default async function captureStickers(context: SceneContext): Promise<vo
   await setConnected(context, false);
   await capture('share-offline');
   await setConnected(context, true);
-  await page.getByText(t('stickers.sizesTitle')).evaluate((node) => node.scrollIntoView());
+  await scrollToText(context, t('stickers.sizesTitle'));
   await capture('share-sizes');
 }

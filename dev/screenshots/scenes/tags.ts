@@ -14,7 +14,7 @@ export default async function captureTags(context: SceneContext): Promise<void> 
     category: 'keys',
     status: 'suspended',
   });
-  await seedTag(dependencies, owner, {
+  const suitcase = await seedTag(dependencies, owner, {
     label: 'Blue suitcase with the broken wheel',
     category: 'luggage',
   });
@@ -32,6 +32,9 @@ export default async function captureTags(context: SceneContext): Promise<void> 
   await clickControl(context, tag.label);
   await waitForText(context, t('tags.share'));
   await capture('detail');
+  await clickControl(context, t('common.edit'));
+  await capture('edit');
+  await clickControl(context, t('common.back'));
   await clickControl(context, t('tags.suspend'));
   await waitForText(context, t('tags.reactivate'));
   await capture('detail-end');
@@ -44,6 +47,9 @@ export default async function captureTags(context: SceneContext): Promise<void> 
 
   await setConnected(context, false);
   await capture('offline');
+  await clickControl(context, suitcase.label);
+  await capture('detail-offline');
+  await clickControl(context, t('common.back'));
   await setConnected(context, true);
   await clickControl(context, t('common.add'));
   await capture('add');

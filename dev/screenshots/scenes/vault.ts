@@ -1,26 +1,21 @@
-import { requestConsole } from '../../console/consoleClient';
 import { seedOwner, type SeededOwner } from '../../demo/seedOwner';
 import { getDateAfter, seedVaultDemo } from '../../demo/seedVaultDemo';
 import { seedVaultDocument } from '../../demo/seedVaultDocument';
-import type { SentMessage } from '../../fakes/fakeServices';
-import { clickControl, openPreview, setConnected, waitForText, type SceneContext } from '../scene';
+import {
+  clickControl,
+  enterCode,
+  enterLatestCode,
+  openPreview,
+  setConnected,
+  waitForText,
+  type SceneContext,
+} from '../scene';
 
 const PROTECTED_PDF = Buffer.from('%PDF-1.7\n/Encrypt\n%%EOF\n');
 const PROTECTED_PDF_PASSWORD = '01011990';
 const PDF_TITLE = 'Activa two-wheeler policy, 2027 renewal';
 const UPLOAD_URL = /uploadVaultDocument/;
 const DOWNLOAD_URL = /downloadVaultDocument/;
-
-async function enterCode({ page, t }: SceneContext, code: string): Promise<void> {
-  await page.getByRole('textbox', { name: t('common.codeLabel') }).fill(code);
-}
-
-async function enterLatestCode(context: SceneContext, { phone }: SeededOwner): Promise<void> {
-  await waitForText(context, context.t('vault.codeSentTo'));
-  const messages = await requestConsole<SentMessage[]>('GET', 'messages');
-  const text = messages.findLast(({ to }) => to === phone)?.text ?? '';
-  await enterCode(context, /\d{6}/.exec(text)?.[0] ?? '');
-}
 
 /** Waits until a notice has appeared and cleared. */
 async function waitForNotice(context: SceneContext, text: string): Promise<void> {
