@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { enterText, openTab, press, renderApp } from '../support/app/renderApp';
 import { dependencies, seed } from '../support/app/server';
 
-/** Longer than the 3 seconds after which an unreachable server counts as offline. */
+/** Longer than the 3 seconds after which an unreachable server counts as offline. A slow machine only lengthens the wait. */
 const BACKGROUND_DURATION_MS = 3500;
 
 async function openTag() {
@@ -69,8 +69,9 @@ test('a save that ends after its form was left closes no other screen', async ()
   await press(/Settings/);
   await press(/Add your name/);
   await enterText('Your name', 'Asha');
+  const saveButton = await screen.findByRole('button', { name: 'Save', disabled: false });
   await disableNetwork(firebase.firestore);
-  await press('Save');
+  fireEvent.press(saveButton);
   await press('Back');
 
   await enableNetwork(firebase.firestore);

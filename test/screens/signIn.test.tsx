@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { FUNCTIONS_URL } from '../../dev/addresses';
 import { enterText, press, renderApp } from '../support/app/renderApp';
 import { getLatestCode, seed, setFault } from '../support/app/server';
 
@@ -46,6 +47,10 @@ test('a code pasted with a space signs in', async () => {
 
 test('a pasted wrong code is submitted once', async () => {
   const code = await requestCode();
+  const fetchSpy = jest.spyOn(globalThis, 'fetch');
   await enterText('6-digit code', code === '012345' ? '543 210' : '012 345');
-  expect(await screen.findByText(/Tries left: 4/)).toBeOnTheScreen();
+  await screen.findByText(/Tries left: 4/);
+  const urls = fetchSpy.mock.calls.map(([url]) => url);
+  fetchSpy.mockRestore();
+  expect(urls.filter((url) => url === `${FUNCTIONS_URL}/verifyCode`)).toHaveLength(1);
 });

@@ -2,12 +2,10 @@ import { buildScanUrl } from '@dastak/domain/tags/tagCode';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import type { CameraAccess } from '@/services/device/sticker/StickerDevice';
 import { FUNCTIONS_URL } from '../../dev/addresses';
-import type * as StickerSeedModule from '../../dev/demo/seedSticker';
 import { createFakeDevice, type FakeDevice } from '../fakes/device/createFakeDevice';
 import { enterText, press, renderApp } from '../support/app/renderApp';
-import { dependencies, requireInNode, seed } from '../support/app/server';
+import { dependencies, seed, seedSticker } from '../support/app/server';
 
-const { seedSticker } = requireInNode<typeof StickerSeedModule>('dev/demo/seedSticker.ts');
 /** The number of reads that the camera reports in 5 s. */
 const READ_COUNT = 17;
 

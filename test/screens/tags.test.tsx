@@ -60,6 +60,20 @@ test('a Devanagari label has room for its marks in the English app', async () =>
   expect(await screen.findByText('पूर्ति की सूचनाएँ')).toHaveStyle({ fontSize: 20, lineHeight: 30 });
 });
 
+test('a Devanagari label has room for its marks in the header', async () => {
+  const owner = await seed.seedOwner(dependencies);
+  await seed.seedTag(dependencies, owner, { label: 'पूर्ति की सूचनाएँ' });
+  await renderApp({ owner });
+  await press(/पूर्ति/);
+  const title = await screen.findByRole('heading', { name: 'पूर्ति की सूचनाएँ' });
+  expect(title).toHaveStyle({ fontSize: 24, lineHeight: 36 });
+});
+
+test('a Hindi tab label has room for its marks', async () => {
+  await renderApp({ owner: await seed.seedOwner(dependencies, { language: 'hi' }) });
+  expect(await screen.findByText('दस्तावेज़')).toHaveStyle({ fontSize: 14, lineHeight: 21 });
+});
+
 test('the calls switch is saved', async () => {
   const { readTag } = await openTag();
   await press(/Allow calls/, 'switch');

@@ -1,17 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeDevice } from '../../fakes/device/createFakeDevice';
-import { closeApps, enterText, openTab, press, renderApp } from '../../support/app/renderApp';
-import { dependencies, getLatestCode, seed } from '../../support/app/server';
+import { closeApps, openTab, press, renderApp } from '../../support/app/renderApp';
+import { dependencies, seed } from '../../support/app/server';
+import { signIn } from '../../support/app/signIn';
 import { createPhoneSentinel, findSources } from '../../support/sentinels';
 
 const LABEL = 'First owner’s car';
-
-async function signIn(phone: string) {
-  await enterText('Mobile number', phone.slice(3));
-  await press('Send code');
-  await screen.findByText('Enter your code');
-  await enterText('6-digit code', await getLatestCode(phone));
-}
 
 async function launchWithTag() {
   const owner = await seed.seedOwner(dependencies);
@@ -52,10 +46,12 @@ test('sign-out removes the push token from the server', async () => {
 });
 
 test('a second owner on the phone sees nothing of the first', async () => {
-  await launchWithTag();
+  const { device } = await launchWithTag();
   await signOut();
   await signIn(seed.generatePhone());
-  expect(await screen.findByText('No tags yet')).toBeOnTheScreen();
+  await screen.findByText('No tags yet');
+  expect(screen.queryByText(LABEL)).toBeNull();
+  expect([...device.storedItems.values()].join()).not.toContain(LABEL);
 });
 
 test('a launch without a session removes what an interrupted sign-out left', async () => {

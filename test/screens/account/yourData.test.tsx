@@ -1,7 +1,8 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { createFakeDevice } from '../../fakes/device/createFakeDevice';
-import { enterText, openTab, press, renderApp } from '../../support/app/renderApp';
-import { dependencies, getLatestCode, seed } from '../../support/app/server';
+import { openTab, press, renderApp } from '../../support/app/renderApp';
+import { dependencies, seed } from '../../support/app/server';
+import { enterLatestCode } from '../../support/app/signIn';
 
 async function openYourData(device = createFakeDevice()) {
   const owner = await seed.seedOwner(dependencies);
@@ -58,8 +59,7 @@ test('deleting the account signs out and leaves nothing on the phone or the serv
   const { device, owner } = await openYourData();
   await press('Delete my account');
   await press('Send code to confirm');
-  await screen.findByLabelText('6-digit code');
-  await enterText('6-digit code', await getLatestCode(owner.phone));
+  await enterLatestCode(owner);
   await press('Delete my account');
 
   expect(await screen.findByText('Your account is deleted.')).toBeOnTheScreen();

@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { FUNCTIONS_URL } from '../../../dev/addresses';
 import { requestConsole } from '../../../dev/console/consoleClient';
 import type { ConsoleOrder } from '../../../dev/console/routers/createOrderRouter';
+import { createFinder } from '../../support/app/finder';
 import { enterText, press } from '../../support/app/renderApp';
-import { requireInNode } from '../../support/app/server';
 import { enterAddress, openShopScreen, seedBuyer } from '../../support/app/shop';
-import type * as FinderModule from '../../support/finderClient';
-
-const { createFinderClient } = requireInNode<typeof FinderModule>('test/support/finderClient.ts');
 
 test('a sticker goes from the cart through payment and delivery to a finder', async () => {
   const { device } = await openShopScreen('Shop', await seedBuyer());
@@ -36,6 +32,6 @@ test('a sticker goes from the cart through payment and delivery to a finder', as
   await press('Link sticker');
   await screen.findByText('Your sticker is linked.');
 
-  const scanPage = await createFinderClient(FUNCTIONS_URL).openScanPage(tagCodes[0]!);
+  const scanPage = await createFinder().openScanPage(tagCodes[0]!);
   expect(scanPage.text).toContain('White Swift');
 });
