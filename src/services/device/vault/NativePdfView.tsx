@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Pdf from 'react-native-pdf';
 import type { PdfViewProps } from './VaultDevice';
@@ -17,15 +17,24 @@ export function NativePdfView({
   onPasswordRejected,
   onError,
 }: PdfViewProps): ReactElement {
+  // On iOS any changed prop reloads the PDF at `page`, so `page` changes only together with `scale`.
+  const [visiblePage, setVisiblePage] = useState(1);
+  const [viewport, setViewport] = useState({ scale, page: 1 });
+  if (viewport.scale !== scale) setViewport({ scale, page: visiblePage });
+
   return (
     <Pdf
       source={{ uri: `file://${path}` }}
       trustAllCerts={false}
       password={password}
       fitPolicy={FIT_WIDTH_POLICY}
-      scale={scale}
+      scale={viewport.scale}
+      page={viewport.page}
       maxScale={maxScale}
-      onPageChanged={onPageChange}
+      onPageChanged={(pageNumber, pageCount) => {
+        setVisiblePage(pageNumber);
+        onPageChange(pageNumber, pageCount);
+      }}
       onError={(error) =>
         error.message.includes(PASSWORD_ERROR_TEXT) ? onPasswordRejected() : onError()
       }
