@@ -256,6 +256,17 @@ describe('the reply', () => {
 });
 
 describe('the call number', () => {
+  test('stays on one line at a page zoom of 200%', async () => {
+    const { page } = await openScanPage({ viewport: { width: 180, height: 320 } });
+    await requestNumber(page);
+    const lineCount = await page.locator('#number').evaluate((element) => {
+      const range = document.createRange();
+      range.selectNodeContents(element);
+      return range.getClientRects().length;
+    });
+    expect(lineCount).toBe(1);
+  });
+
   test.each([
     ['with the Clipboard API', ''],
     ['where the Clipboard API is denied', 'navigator.clipboard.writeText = () => Promise.reject()'],

@@ -101,3 +101,17 @@ footer svg {
 footer a {
   padding: 12px;
 }
+/* A phone's browser enlarges text by page zoom: 200% leaves a viewport of about 180 px. */
+@media (max-width: 260px) {
+  header,
+  main {
+    padding: 8px;
+  }
+  header b {
+    font-size: 0;
+  }
+  .tag svg,
+  .button svg {
+    display: none;
+  }
+}

@@ -38,7 +38,7 @@
   background: none;
   color: inherit;
   font: inherit;
-  font-size: min(1.25rem, 9vw);
+  font-size: min(1.25rem, 8.5vw);
 }
 .field:focus {
   border-color: var(--primary);

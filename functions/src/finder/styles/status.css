@@ -49,8 +49,7 @@ form .button {
 }
 #code,
 .code {
-  /* With `monospace` alone, browsers ignore the user's text size. */
-  font-family: 'Roboto Mono', monospace;
+  font-family: monospace;
   letter-spacing: 2px;
   text-transform: uppercase;
 }
