@@ -90,6 +90,13 @@ async function checkReleaseBundle(platform: Platform): Promise<void> {
   if (forbiddenPaths.length > 0) {
     throw new Error(`${bundlePath} holds tooling or tracking code:\n${forbiddenPaths.join('\n')}`);
   }
+  const fontPath = sources.find((path) => path.endsWith('.ttf'));
+  if (fontPath) {
+    throw new Error(
+      `${bundlePath} holds ${fontPath}, which the native build already embeds. ` +
+        "Paper's PaperProvider, MD3 themes and components with icons import it.",
+    );
+  }
 
   const bytecodePath = `${bundlePath}.hbc`;
   const hermesFlags = ['-w', '-O', '-emit-binary', '-output-source-map'];
