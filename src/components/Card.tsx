@@ -50,7 +50,7 @@ export function PanelHeading({ title, icon, tone }: PanelHeadingProps): ReactEle
   return (
     <View style={styles.heading}>
       {!hasLargeText && <AppIcon name={icon} color={color} size={ICON_SIZE.tile} />}
-      <AppText role="heading" aria-live="polite" variant="titleLarge" color={color}>
+      <AppText role="heading" accessibilityLiveRegion="polite" variant="titleLarge" color={color}>
         {title}
       </AppText>
     </View>

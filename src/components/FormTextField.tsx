@@ -44,7 +44,7 @@ export function FieldLayout({
       {message !== undefined && (
         <AppText
           role={errorText ? 'alert' : undefined}
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="bodyMedium"
           color={errorText ? 'error' : 'hint'}
         >

@@ -33,7 +33,7 @@ export function FreeShippingMeter({
         {isStrip && (
           <AppIcon name={isFree ? 'truck-check-outline' : 'truck-outline'} color={roles.text} />
         )}
-        <AppText aria-live="polite" variant="labelLarge" color={roles.text}>
+        <AppText accessibilityLiveRegion="polite" variant="labelLarge" color={roles.text}>
           {isFree ? t('shop.freeShippingReached') : gapText}
         </AppText>
       </View>

@@ -38,7 +38,7 @@ function QuantityStepper({ name, qty, onChange }: QuantityProps & { name: string
       </PressableArea>
       <AppText
         aria-label={t('shop.quantity', { name, qty })}
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="titleLarge"
       >
         {qty}
