@@ -19,7 +19,7 @@ export const alertTexts = defineTexts({
     replied: 'You replied: {{reply}}',
     notNow: 'Not now',
     whatsAppTitle: 'Get alerts on WhatsApp?',
-    whatsAppReason: 'They reach you even when Dastak is closed. No ads. Turn them off in Settings.',
+    whatsAppReason: 'They reach you even when Dastak is closed. No ads. You can turn them off.',
     enableWhatsApp: 'Turn on WhatsApp',
     whatsAppEnabled: 'WhatsApp alerts are on.',
     permissionTitle: 'Turn on notifications?',

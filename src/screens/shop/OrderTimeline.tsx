@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { useDateFormats } from '@/hooks/useDateFormats';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { SPACING, useAppTheme } from '@/theme/theme';
 import { getDisplayState, type OrderDisplayState } from './orderStates';
 
@@ -44,7 +43,6 @@ function StepRow({ step, nextStep }: { step: Step; nextStep?: Step }): ReactElem
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatDay, formatTime } = useDateFormats();
-  const hasLargeText = useHasLargeText();
   // Measured, because Android scales a line height non-linearly with the font scale.
   const [labelHeight, setLabelHeight] = useState(MARKER_SIZE);
   const lineColor = nextStep?.time === null ? colors.outlineVariant : colors.primary;
@@ -56,7 +54,7 @@ function StepRow({ step, nextStep }: { step: Step; nextStep?: Step }): ReactElem
         </View>
         {nextStep && <View style={[styles.line, { backgroundColor: lineColor }]} />}
       </View>
-      <View style={[styles.texts, !hasLargeText && styles.inline, nextStep && styles.spaced]}>
+      <View style={[styles.texts, nextStep && styles.spaced]}>
         <View onLayout={({ nativeEvent }) => setLabelHeight(nativeEvent.layout.height)}>
           {step.time === null ? (
             <AppText color="hint">{t(`orders.upcomingSteps.${step.status}`)}</AppText>
@@ -92,12 +90,5 @@ const styles = StyleSheet.create({
   line: { flex: 1, width: 2 },
   marker: { justifyContent: 'center' },
   texts: { flex: 1 },
-  inline: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
   spaced: { paddingBottom: SPACING.md },
 });
