@@ -11,6 +11,7 @@ import { removeVaultFiles } from '@/services/vault/temporaryFiles';
 import { createSessionStore, synchronizeSession } from '@/stores/sessionStore';
 import { createTheme } from '@/theme/theme';
 import { ErrorBoundary } from './ErrorBoundary';
+import { NoticeCoordinator } from './NoticeCoordinator';
 import { SessionRouter } from './SessionRouter';
 
 function ThemedApp(): ReactElement {
@@ -20,6 +21,7 @@ function ThemedApp(): ReactElement {
   return (
     <ThemeProvider theme={theme}>
       <StatusBar barStyle="light-content" />
+      <NoticeCoordinator />
       <ErrorBoundary>
         <SessionRouter />
       </ErrorBoundary>

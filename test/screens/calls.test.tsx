@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import type { SeededOwner } from '../../dev/demo/seedOwner';
 import { seedCall, seedContact } from '../support/app/calls';
 import { enterText, openTab, press, renderApp } from '../support/app/renderApp';
@@ -34,6 +35,22 @@ describe('Calls', () => {
     await screen.findByText('Nobody is blocked');
     await press('Undo');
     expect(await screen.findByText(/^First call/)).toBeOnTheScreen();
+  });
+
+  test('a notice does not start again on the next screen', async () => {
+    await openCalls('answered');
+    await press(`Block ${CALLER}`);
+    await screen.findByRole('button', { name: 'Undo' });
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+    await waitFor(() =>
+      expect(announce).toHaveBeenLastCalledWith(expect.stringMatching(/is blocked/)),
+    );
+    announce.mockClear();
+
+    await press('Blocked');
+
+    await screen.findByText(/^First call/);
+    expect(announce).not.toHaveBeenCalled();
   });
 
   test('Block is disabled offline, with the reason', async () => {
