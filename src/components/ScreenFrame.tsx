@@ -18,6 +18,19 @@ interface ScreenBodyProps extends PropsWithChildren {
   isForm?: boolean;
 }
 
+/** Pinned below the scrolling content. */
+export function ScreenFooter({
+  isForm,
+  children,
+}: Pick<ScreenBodyProps, 'isForm' | 'children'>): ReactElement {
+  const borderColor = useAppTheme().colors.outlineVariant;
+  return (
+    <PinnedArea style={[styles.footer, isForm && styles.formFooter, { borderColor }]}>
+      {children}
+    </PinnedArea>
+  );
+}
+
 /** Everything of a screen but its header: safe areas, keyboard avoidance, notice and footer. */
 export function ScreenBody({ footer, hasTabBar, isForm, children }: ScreenBodyProps): ReactElement {
   const { colors } = useAppTheme();
@@ -33,17 +46,7 @@ export function ScreenBody({ footer, hasTabBar, isForm, children }: ScreenBodyPr
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>{children}</View>
         <SessionNotice />
-        {footer ? (
-          <PinnedArea
-            style={[
-              styles.footer,
-              isForm && styles.formFooter,
-              { borderColor: colors.outlineVariant },
-            ]}
-          >
-            {footer}
-          </PinnedArea>
-        ) : null}
+        {footer ? <ScreenFooter isForm={isForm}>{footer}</ScreenFooter> : null}
       </KeyboardAvoidingView>
     </View>
   );

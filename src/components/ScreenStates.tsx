@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -61,11 +62,24 @@ export function EmptyState({
   );
 }
 
+/** An item that was deleted while its screen was open. */
+export function DeletedState(props: Pick<EmptyStateProps, 'icon' | 'title'>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState {...props} body={t('errors.notFound')}>
+      <ActionButton label={t('common.close')} onPress={() => navigation.goBack()} />
+    </EmptyState>
+  );
+}
+
 export function FailureState({
+  icon = 'cloud-alert-outline',
   title,
   body,
   onRetry,
 }: {
+  icon?: IconName;
   title?: string;
   body?: string;
   onRetry: () => void;
@@ -74,7 +88,7 @@ export function FailureState({
   return (
     <EmptyState
       tone="warning"
-      icon="cloud-alert-outline"
+      icon={icon}
       title={title ?? t('common.loadFailedTitle')}
       body={body ?? t('common.loadFailedBody')}
     >

@@ -12,6 +12,7 @@ export const authTexts = defineTexts({
     codeTitle: 'Enter your code',
     codeSentTo: 'We sent an SMS to',
     signIn: 'Sign in',
+    offlineHint: 'Signing in needs the internet.',
   },
   hi: {
     headline: 'लोग आप तक पहुँचें,\nनंबर छिपा रहे।',
@@ -24,5 +25,6 @@ export const authTexts = defineTexts({
     codeTitle: 'कोड डालें',
     codeSentTo: 'हमने इस नंबर पर SMS भेजा है',
     signIn: 'साइन इन करें',
+    offlineHint: 'साइन इन करने के लिए इंटरनेट चाहिए।',
   },
 });

@@ -39,6 +39,7 @@ export const tagTexts = defineTexts({
     deleteTitle: 'Delete “{{label}}”?',
     deleteBody: {
       etag: 'Every printed copy stops working for good. You can suspend it instead.',
+      suspendedETag: 'Every printed copy stops working for good.',
       sticker: 'The sticker stops working. Only you can link it again.',
     },
     confirmDelete: 'Delete tag',
@@ -82,6 +83,7 @@ export const tagTexts = defineTexts({
     deleteTitle: '“{{label}}” मिटाएँ?',
     deleteBody: {
       etag: 'इसकी हर छपी कॉपी हमेशा के लिए बंद हो जाएगी। कुछ समय के लिए बंद करना हो, तो “टैग रोकें” चुनें।',
+      suspendedETag: 'इसकी हर छपी कॉपी हमेशा के लिए बंद हो जाएगी।',
       sticker: 'स्टिकर बंद हो जाएगा। इसे सिर्फ़ आप ही दोबारा जोड़ सकेंगे।',
     },
     confirmDelete: 'टैग मिटाएँ',

@@ -175,8 +175,7 @@ export const vaultErrorTexts: ErrorTexts<VaultErrorCode> = {
       'This file is over {{maxMegabytes}} MB. Choose a smaller one or take a photo.',
     vaultFileTypeUnsupported: 'This is not a JPEG, PNG or PDF file. Choose another.',
     vaultFileUnreadable: 'We could not read this file. Choose another.',
-    vaultFileDamaged:
-      'This file is damaged. If it still does not open, delete it and add it again.',
+    vaultFileDamaged: 'This file may be damaged. If it fails again, delete it and add a new copy.',
     vaultLimitReached: 'You can keep up to {{maxCount}} documents. Delete one to add another.',
     vaultLocked: 'This document is locked. Open it with a new code.',
     vaultCameraDenied: 'Dastak is not allowed to use the camera. Allow it, or choose a photo.',
@@ -188,7 +187,7 @@ export const vaultErrorTexts: ErrorTexts<VaultErrorCode> = {
     vaultFileTooLarge: 'यह फ़ाइल {{maxMegabytes}} MB से बड़ी है। छोटी फ़ाइल चुनें या फ़ोटो खींचें।',
     vaultFileTypeUnsupported: 'यह JPEG, PNG या PDF फ़ाइल नहीं है। दूसरी चुनें।',
     vaultFileUnreadable: 'यह फ़ाइल पढ़ी नहीं जा सकी। दूसरी चुनें।',
-    vaultFileDamaged: 'यह फ़ाइल खराब है। फिर भी न खुले, तो इसे मिटाकर दोबारा जोड़ें।',
+    vaultFileDamaged: 'शायद यह फ़ाइल खराब है। दोबारा भी न खुले, तो इसे मिटाकर नई कॉपी जोड़ें।',
     vaultLimitReached: 'आप {{maxCount}} दस्तावेज़ तक रख सकते हैं। नया जोड़ने के लिए कोई एक मिटाएँ।',
     vaultLocked: 'यह दस्तावेज़ लॉक है। इसे नए कोड से खोलें।',
     vaultCameraDenied: 'Dastak को कैमरे की अनुमति नहीं है। अनुमति दें, या फ़ोटो चुनें।',

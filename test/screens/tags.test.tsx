@@ -92,3 +92,11 @@ test('a confirmed deletion removes the tag from the list', async () => {
   await press('Delete tag');
   expect(await screen.findByText('No tags yet')).toBeOnTheScreen();
 });
+
+test('a tag that is deleted elsewhere offers a way back to the list', async () => {
+  const { tag } = await openTag();
+  await screen.findByText('Share or print');
+  await dependencies.firestore.doc(`owners/${tag.ownerId}/tags/${tag.id}`).delete();
+  await press('Close');
+  expect(await screen.findByText('No tags yet')).toBeOnTheScreen();
+});

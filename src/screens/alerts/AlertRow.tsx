@@ -2,7 +2,7 @@ import { REPLY_TEXTS } from '@dastak/domain/scans/presets';
 import { getMessageText, type ScanEvent } from '@dastak/domain/scans/scanEvent';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
 import { CATEGORY_ICONS, IconTile } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
@@ -18,6 +18,8 @@ import { SPACING, useAppTheme } from '@/theme/theme';
 import { LocationButton } from './LocationButton';
 
 const UNREAD_MARKER_WIDTH = 4;
+/** In a narrower window, the two buttons fit one line only without the reply icon. */
+const MIN_TWO_ICON_WINDOW_WIDTH = 360;
 
 /** A tap marks it read. */
 function AlertSummary({ alert }: { alert: WithId<ScanEvent> }): ReactElement {
@@ -94,9 +96,11 @@ export function AlertRow({ alert, onReply }: AlertRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const isOffline = useIsOffline();
+  const { width } = useWindowDimensions();
   const { lat, lng } = alert;
   const hasLocation = lat !== null && lng !== null;
   const hasReply = alert.replyKey !== null;
+  const hasReplyIcon = !hasLocation || width >= MIN_TWO_ICON_WINDOW_WIDTH;
 
   return (
     <View>
@@ -107,7 +111,7 @@ export function AlertRow({ alert, onReply }: AlertRowProps): ReactElement {
           {onReply && (
             <ActionButton
               variant={hasReply ? 'outlined' : 'filled'}
-              icon="reply"
+              icon={hasReplyIcon ? 'reply' : undefined}
               label={t(hasReply ? 'alerts.changeReply' : 'alerts.reply')}
               accessibilityLabel={t(hasReply ? 'alerts.changeReplyLabel' : 'alerts.reply')}
               isDisabled={isOffline}

@@ -22,6 +22,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
   return (
     <OneTimeCodeScreen
       title={t('auth.codeTitle')}
+      offlineHint={t('auth.offlineHint')}
       entry={entry}
       sentToText={t('auth.codeSentTo')}
       phone={formatMobileNumber(phone)}

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { CATEGORY_ICONS, InlineIcon, type IconName } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { StatusChip } from '@/components/StatusChip';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { SPACING, type Tone } from '@/theme/theme';
 import { CallerSummary } from './CallerSummary';
 
@@ -20,9 +21,10 @@ const OUTCOME_STYLES: Record<CallOutcome, { icon: IconName; tone: Tone }> = {
 };
 
 function CallDetail({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.detail}>
-      <InlineIcon name={icon} color="onSurfaceVariant" />
+      {!hasLargeText && <InlineIcon name={icon} color="onSurfaceVariant" />}
       <AppText variant="bodyMedium" color="onSurfaceVariant">
         {text}
       </AppText>

@@ -17,6 +17,8 @@ import type { WithId } from '@/services/dependencies';
 import { RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '@/theme/theme';
 
 export const DRAG_DELAY_MS = 250;
+/** Keeps the priority and a name of 15 letters on one line of a 360-wide screen. */
+const MAX_NAME_FONT_SCALE = 1.5;
 
 interface CardActionProps {
   icon: IconName;
@@ -93,12 +95,18 @@ export function ContactCard({
           </View>
         )}
         <View style={styles.texts}>
-          <AppText variant="titleLarge">{hasLargeText ? `${index + 1}. ${name}` : name}</AppText>
+          <AppText variant="titleLarge" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
+            {hasLargeText ? `${index + 1}. ${name}` : name}
+          </AppText>
           <NumberText variant="bodyMedium" color="onSurfaceVariant">
             {formatMobileNumber(phone)}
           </NumberText>
         </View>
-        {isDraggable && !hasLargeText && <AppIcon name="drag-horizontal-variant" color="outline" />}
+        {isDraggable && !hasLargeText && (
+          <View style={styles.dragHandle}>
+            <AppIcon name="drag-horizontal-variant" color="outline" />
+          </View>
+        )}
       </Pressable>
       <View style={styles.actions}>
         {contactCount > 1 && (
@@ -136,13 +144,14 @@ const styles = StyleSheet.create({
   card: { marginBottom: 12 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: SPACING.md },
   priority: {
-    minWidth: 48,
-    minHeight: 48,
+    minWidth: 40,
+    minHeight: 40,
     borderRadius: RADIUS.control,
     alignItems: 'center',
     justifyContent: 'center',
   },
   texts: { flex: 1 },
+  dragHandle: { marginLeft: -SPACING.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap' },
   action: {
     flexGrow: 1,

@@ -43,7 +43,8 @@ export function OrderStatusPanel({ order }: { order: Order }): ReactElement {
       {order.refundedPaise > 0 && (
         <InlineNotice
           tone="success"
-          text={t('orders.refunded', { amount: formatPaise(order.refundedPaise) })}
+          title={t('orders.refunded', { amount: formatPaise(order.refundedPaise) })}
+          text={t('orders.refundedBody')}
         />
       )}
     </>

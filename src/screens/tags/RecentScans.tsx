@@ -2,7 +2,7 @@ import { getMessageText } from '@dastak/domain/scans/scanEvent';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
-import { Card, Section } from '@/components/Card';
+import { Card, Panel, Section } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { useLanguage } from '@/hooks/useAppContext';
 import { useDateFormats } from '@/hooks/useDateFormats';
@@ -29,7 +29,11 @@ export function RecentScans({ tagId }: { tagId: string }): ReactElement {
   return (
     <Section title={t('tags.recentScans')}>
       {items.length === 0 ? (
-        <AppText color="onSurfaceVariant">{t(EMPTY_TEXT_KEYS[status])}</AppText>
+        <Panel>
+          <AppText variant="bodyMedium" color="onSurfaceVariant">
+            {t(EMPTY_TEXT_KEYS[status])}
+          </AppText>
+        </Panel>
       ) : (
         <Card>
           {items.slice(0, RECENT_SCAN_COUNT).map((event) => {

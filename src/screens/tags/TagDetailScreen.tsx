@@ -36,6 +36,7 @@ function DeleteTagButton({ tag }: { tag: WithId<Tag> }): ReactElement {
     await callFunction(scope, deleteTagContract, { tagId: tag.id });
     closeScreen(t('tags.deleted'));
   });
+  const bodyKey = tag.kind === 'etag' && tag.status === 'suspended' ? 'suspendedETag' : tag.kind;
   return (
     <ConfirmButton
       icon="trash-can-outline"
@@ -44,7 +45,7 @@ function DeleteTagButton({ tag }: { tag: WithId<Tag> }): ReactElement {
       isDisabled={useIsOffline()}
       dialog={{
         title: t('tags.deleteTitle', { label: tag.label }),
-        body: t(`tags.deleteBody.${tag.kind}`),
+        body: t(`tags.deleteBody.${bodyKey}`),
         confirmLabel: t('tags.confirmDelete'),
       }}
       onConfirm={deletion.start}

@@ -11,7 +11,7 @@ import { Card, Panel } from '@/components/Card';
 import { ConfirmButton } from '@/components/ConfirmButton';
 import { ListRow } from '@/components/ListRow';
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { EmptyState, PendingListState } from '@/components/ScreenStates';
+import { DeletedState, PendingListState } from '@/components/ScreenStates';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useAction } from '@/hooks/useAction';
 import { useIsOffline, useOwner, useOwnerScope } from '@/hooks/useAppContext';
@@ -31,11 +31,10 @@ interface DocumentProps {
   document: WithId<VaultDocument>;
 }
 
-function AccessPanel({ document }: DocumentProps): ReactElement {
+function OpenButton({ document }: DocumentProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const phone = preventLineBreaks(useOwner()?.maskedPhone ?? '');
   const { unlock, hasPendingCode, sendCode } = useVaultAccess(document.id);
   const opening = useAction(async () => {
     const parameters = { docId: document.id, title: document.title };
@@ -43,6 +42,21 @@ function AccessPanel({ document }: DocumentProps): ReactElement {
     if (!hasPendingCode) await sendCode();
     navigation.navigate('VaultCode', parameters);
   });
+  return (
+    <ActionButton
+      icon="eye-outline"
+      label={t('vault.open')}
+      isBusy={opening.isBusy}
+      isDisabled={isOffline}
+      onPress={opening.start}
+    />
+  );
+}
+
+function AccessPanel({ document }: DocumentProps): ReactElement {
+  const { t } = useTranslation();
+  const phone = preventLineBreaks(useOwner()?.maskedPhone ?? '');
+  const { unlock } = useVaultAccess(document.id);
   return (
     <Panel tone="primary" style={styles.panel}>
       <AppIcon name={unlock ? 'lock-open-variant-outline' : 'shield-lock-outline'} size={48} />
@@ -52,14 +66,6 @@ function AccessPanel({ document }: DocumentProps): ReactElement {
       <AppText variant="bodyMedium" color="onSurfaceVariant" isCentered>
         {unlock ? t('vault.unlockedBody') : t('vault.lockedBody', { phone })}
       </AppText>
-      <ActionButton
-        icon="eye-outline"
-        label={t('vault.open')}
-        isBusy={opening.isBusy}
-        isDisabled={isOffline}
-        onPress={opening.start}
-        style={styles.openButton}
-      />
     </Panel>
   );
 }
@@ -99,13 +105,7 @@ export function DocumentDetailScreen({
     return (
       <ScreenFrame title={t('vault.detailTitle')} offlineHint={t('vault.offlineHint')}>
         {!isDeleted && <PendingListState list={list} />}
-        {isDeleted && (
-          <EmptyState
-            icon="file-remove-outline"
-            title={t('vault.deleted')}
-            body={t('errors.notFound')}
-          />
-        )}
+        {isDeleted && <DeletedState icon="file-remove-outline" title={t('vault.deleted')} />}
       </ScreenFrame>
     );
   }
@@ -123,6 +123,7 @@ export function DocumentDetailScreen({
         onPress: () =>
           navigation.navigate('EditDocument', { docId, details: { type, title, expiresOn } }),
       }}
+      footer={<OpenButton document={document} />}
     >
       <ScrollContent>
         <DetailCard document={document} />
@@ -138,7 +139,6 @@ export function DocumentDetailScreen({
             confirmLabel: t('vault.confirmDelete'),
           }}
           onConfirm={deletion.start}
-          style={styles.deleteButton}
         />
       </ScrollContent>
     </ScreenFrame>
@@ -146,7 +146,5 @@ export function DocumentDetailScreen({
 }
 
 const styles = StyleSheet.create({
-  panel: { alignItems: 'center', paddingTop: SPACING.lg },
-  openButton: { alignSelf: 'stretch', marginTop: SPACING.sm },
-  deleteButton: { marginTop: 'auto' },
+  panel: { alignItems: 'center', paddingVertical: SPACING.lg },
 });

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { FormTextField } from '@/components/FormTextField';
+import { ScreenFooter } from '@/components/ScreenFrame';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SPACING } from '@/theme/theme';
 
@@ -36,26 +37,30 @@ export function PdfPasswordForm({
   }, [rejectedPassword, setError]);
 
   return (
-    <ScrollContent isForm>
-      <View style={styles.heading}>
-        <AppText role="heading" variant="headlineSmall">
-          {t('vault.passwordTitle')}
-        </AppText>
-        <AppText color="onSurfaceVariant">{t('vault.passwordBody')}</AppText>
-      </View>
-      <FormTextField
-        control={control}
-        name="password"
-        label={t('vault.passwordLabel')}
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
-      />
-      <ActionButton label={t('vault.openPdf')} onPress={submitForm} />
-    </ScrollContent>
+    <>
+      <ScrollContent isForm>
+        <View style={styles.heading}>
+          <AppText role="heading" variant="headlineSmall">
+            {t('vault.passwordTitle')}
+          </AppText>
+          <AppText color="onSurfaceVariant">{t('vault.passwordBody')}</AppText>
+        </View>
+        <FormTextField
+          control={control}
+          name="password"
+          label={t('vault.passwordLabel')}
+          secureTextEntry
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="go"
+          onSubmitEditing={submitForm}
+        />
+      </ScrollContent>
+      <ScreenFooter isForm>
+        <ActionButton label={t('vault.openPdf')} onPress={submitForm} />
+      </ScreenFooter>
+    </>
   );
 }
 

@@ -43,7 +43,14 @@ export function PdfViewer({
 
   if (failure === 'write') {
     const body = t('vault.storageFull');
-    return <FailureState title={t('vault.openFailed')} body={body} onRetry={onRetry} />;
+    return (
+      <FailureState
+        icon="file-alert-outline"
+        title={t('vault.openFailed')}
+        body={body}
+        onRetry={onRetry}
+      />
+    );
   }
   if (failure === 'render') return <UnreadableFileState onRetry={onRetry} />;
   if (failure === 'password')

@@ -7,6 +7,7 @@ export function UnreadableFileState({ onRetry }: { onRetry: () => void }): React
   const { t } = useTranslation();
   return (
     <FailureState
+      icon="file-alert-outline"
       title={t('vault.openFailed')}
       body={t('errors.vaultFileDamaged')}
       onRetry={onRetry}
