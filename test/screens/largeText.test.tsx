@@ -1,14 +1,13 @@
 import { screen, within } from '@testing-library/react-native';
-import { Dimensions, FlatList } from 'react-native';
-import { renderApp } from '../support/app/renderApp';
+import { FlatList, ScrollView } from 'react-native';
+import { seedContact } from '../support/app/calls';
+import { openTab, press, renderApp } from '../support/app/renderApp';
+import { dependencies, seed } from '../support/app/server';
+import { setFontScale } from '../support/app/setFontScale';
 import { openShopScreen, seedBuyer } from '../support/app/shop';
+import { renderDocumentDetail } from '../support/app/vault';
 
 const METER_TEXT = 'Free shipping from ₹499';
-
-function setFontScale(fontScale: number) {
-  const window = { width: 360, height: 740, scale: 2, fontScale };
-  Dimensions.set({ window, screen: window });
-}
 
 test.each([
   { fontScale: 1, expectedIsInList: false },
@@ -34,4 +33,24 @@ test.each([1, 2])('at fontScale=%d, the sign-in tagline can grow to 200%', async
 test("a footer button's label grows only to 150%", async () => {
   await renderApp();
   expect(await screen.findByText('Send code')).toHaveProp('maxFontSizeMultiplier', 1.5);
+});
+
+test("at fontScale=2, a document's Open button does not scroll out of view", async () => {
+  setFontScale(2);
+  await renderDocumentDetail();
+  await screen.findByRole('button', { name: 'Open' });
+  const scrollingButtons = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .flatMap((scrollView) => within(scrollView).queryAllByRole('button', { name: 'Open' }));
+  expect(scrollingButtons).toHaveLength(0);
+});
+
+test("at fontScale=2, a contact's priority is part of its name line", async () => {
+  setFontScale(2);
+  const owner = await seed.seedOwner(dependencies);
+  await seedContact(dependencies, owner, { name: 'Asha', priority: 1 });
+  await renderApp({ owner });
+  await openTab('More');
+  await press(/Emergency contacts/);
+  expect(await screen.findByText('1. Asha')).toBeOnTheScreen();
 });

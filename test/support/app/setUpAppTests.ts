@@ -1,6 +1,7 @@
 import { Agent } from 'node:http';
 import { configure } from '@testing-library/react-native';
 import { requestConsole } from '../../../dev/console/consoleClient';
+import { setFontScale } from './setFontScale';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -35,5 +36,8 @@ console.error = (...values: unknown[]) => {
 };
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// React Native's preset reports fontScale=2, which selects the large-text layouts.
+beforeEach(() => setFontScale(1));
 
 afterEach(() => requestConsole('POST', 'reset'));
