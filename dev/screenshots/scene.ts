@@ -42,8 +42,18 @@ export function clickControl(
   return page.getByRole(role, { name }).last().click();
 }
 
+/** For a `name` that is part of another button's name. */
+export function clickExactButton({ page }: SceneContext, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
 export function waitForText({ page }: SceneContext, text: string): Promise<void> {
   return page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+/** Waits until the notice that contains `text` has cleared, which keeps it out of the next states. */
+export function waitForNoticeEnd({ page }: SceneContext, text: string): Promise<void> {
+  return page.getByRole('alert').filter({ hasText: text }).waitFor({ state: 'detached' });
 }
 
 export async function setConnected({ page }: SceneContext, isConnected: boolean): Promise<void> {

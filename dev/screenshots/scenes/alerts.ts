@@ -83,4 +83,12 @@ export default async function captureAlerts(context: SceneContext): Promise<void
   );
   await waitForText(context, t('alerts.fromNotification', { day: '' }));
   await capture('from-notification');
+
+  await page.evaluate('void (dastakPreview.device.links.open = () => Promise.reject(new Error()))');
+  await page
+    .getByRole('button', { name: t('alerts.location') })
+    .first()
+    .click();
+  await waitForText(context, t('alerts.noMapApp', { coordinates: '28.56,77.1' }));
+  await capture('no-map-app');
 }

@@ -1,5 +1,12 @@
 import { generatePhone } from '../../demo/seedOwner';
-import { clickControl, enterCode, openPreview, waitForText, type SceneContext } from '../scene';
+import {
+  clickControl,
+  enterCode,
+  openPreview,
+  setConnected,
+  waitForText,
+  type SceneContext,
+} from '../scene';
 
 export default async function captureSignIn(context: SceneContext): Promise<void> {
   const { page, t, capture } = context;
@@ -12,11 +19,19 @@ export default async function captureSignIn(context: SceneContext): Promise<void
   await waitForText(context, t('errors.phoneTooLong'));
   await capture('phone-invalid');
 
-  await page.getByLabel(t('auth.phoneLabel')).fill(generatePhone());
+  await page.getByLabel(t('auth.phoneLabel')).fill(generatePhone().slice(3));
   await clickControl(context, t('auth.sendCode'));
   await enterCode(context, '000000');
   await waitForText(context, t('errors.codeIncorrect', { remainingAttempts: 4 }));
   await capture('code-incorrect');
   await enterCode(context, '417');
   await capture('code');
+
+  await setConnected(context, false);
+  await waitForText(context, t('common.offline'));
+  await capture('code-offline');
+  await clickControl(context, t('common.back'));
+  await clickControl(context, t('auth.sendCode'));
+  await waitForText(context, t('errors.offline'));
+  await capture('phone-offline');
 }

@@ -1,9 +1,16 @@
 import { seedCall, seedCallDemo } from '../../demo/seedCallDemo';
 import { seedOwner, seedTag } from '../../demo/seedOwner';
-import { clickControl, openPreview, setConnected, waitForText, type SceneContext } from '../scene';
+import {
+  clickControl,
+  openPreview,
+  setConnected,
+  waitForNoticeEnd,
+  waitForText,
+  type SceneContext,
+} from '../scene';
 
 export default async function captureCalls(context: SceneContext): Promise<void> {
-  const { page, t, language, dependencies, capture } = context;
+  const { t, language, dependencies, capture } = context;
   const owner = await seedOwner(dependencies, { language });
   await openPreview(context, owner);
   await clickControl(context, t('common.tabs.Calls'), 'tab');
@@ -28,11 +35,11 @@ export default async function captureCalls(context: SceneContext): Promise<void>
   await clickControl(context, t('calls.blockCaller', { caller: '+91 94••••••44' }));
   await waitForText(context, t('common.undo'));
   await capture('undo');
+  await waitForNoticeEnd(context, t('common.undo'));
   await clickControl(context, t('calls.blockedList'));
   await waitForText(context, t('calls.blockedIntro'));
   await capture('blocked');
-  // In Hindi, the name of the notice's Undo button contains the name of the back button.
-  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+  await clickControl(context, t('common.back'));
 
   await setConnected(context, false);
   await capture('offline');

@@ -1,6 +1,14 @@
 import { seedContact } from '../../demo/seedCallDemo';
 import { seedOwner } from '../../demo/seedOwner';
-import { clickControl, openPreview, setConnected, waitForText, type SceneContext } from '../scene';
+import {
+  clickControl,
+  openPreview,
+  scrollToText,
+  setConnected,
+  waitForNoticeEnd,
+  waitForText,
+  type SceneContext,
+} from '../scene';
 
 const LONG_PRESS_MS = 600;
 
@@ -37,10 +45,11 @@ export default async function captureContacts(context: SceneContext): Promise<vo
   await clickControl(context, t('common.save'));
   await waitForText(context, t('contacts.added', { name: 'Asha' }));
   await capture('added');
+  await waitForNoticeEnd(context, t('contacts.added', { name: 'Asha' }));
 
-  await seedContact(dependencies, owner, { name: 'पूर्ति दीदी', priority: 2 });
-  await seedContact(dependencies, owner, { name: 'Venkataraghavan uncle, flat 1204', priority: 3 });
-  await waitForText(context, 'Venkataraghavan');
+  await seedContact(dependencies, owner, { name: 'पूर्ति दीदी', priority: 3 });
+  await seedContact(dependencies, owner, { name: 'Balasubramaniam uncle, flat 1204', priority: 2 });
+  await waitForText(context, 'Balasubramaniam');
   await capture('full');
   await dragContactDown(context, 'Asha');
 
@@ -52,4 +61,7 @@ export default async function captureContacts(context: SceneContext): Promise<vo
   await clickControl(context, t('common.back'));
   await setConnected(context, false);
   await capture('offline');
+  await setConnected(context, true);
+  await scrollToText(context, t('contacts.dragHint'));
+  await capture('full-end');
 }

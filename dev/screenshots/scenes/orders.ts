@@ -1,12 +1,19 @@
 import type { OrderWithId } from '../../../functions/src/orders/orders';
+import { recordRefund } from '../../../functions/src/orders/payments';
 import { markParcelLost } from '../../../functions/src/orders/undeliveredParcels';
 import { seedOwner } from '../../demo/seedOwner';
-import { advanceOrder, seedOrder, seedProducts } from '../../demo/seedShopDemo';
+import {
+  advanceOrder,
+  generateTransactionReference,
+  seedOrder,
+  seedProducts,
+} from '../../demo/seedShopDemo';
 import {
   clickControl,
   openPreview,
   scrollToText,
   setConnected,
+  waitForNoticeEnd,
   waitForText,
   type SceneContext,
 } from '../scene';
@@ -18,6 +25,13 @@ async function captureLostParcel(context: SceneContext, unpaidOrder: OrderWithId
   await markParcelLost(dependencies, unpaidOrder.id);
   await waitForText(context, t('orders.stateBodies.notDelivered'));
   await capture('not-delivered');
+  await recordRefund(dependencies, {
+    orderId: unpaidOrder.id,
+    transactionReference: generateTransactionReference(),
+    amountPaise: unpaidOrder.totalPaise,
+  });
+  await waitForText(context, t('orders.refundedBody'));
+  await capture('refunded');
   await scrollToText(context, t('orders.progressSection'));
   await capture('timeline');
 }
@@ -40,6 +54,8 @@ export default async function captureOrders(context: SceneContext): Promise<void
     ],
   });
   await clickControl(context, t('orders.states.placed'));
+  await waitForText(context, t('orders.progressSection'));
+  await capture('placed');
   const shippedOrder = await advanceOrder(dependencies, cashOrder);
   await waitForText(context, t('orders.trackingNumber'));
   await capture('shipped');
@@ -68,11 +84,13 @@ export default async function captureOrders(context: SceneContext): Promise<void
 
   await advanceOrder(dependencies, onlineOrder);
   await waitForText(context, t('orders.stateBodies.paid'));
+  await capture('paid');
   await clickControl(context, t('orders.cancel'));
   await capture('cancel-dialog');
   await clickControl(context, t('orders.confirmCancel'));
   await waitForText(context, t('orders.refundDueBody'));
   await capture('refund-due');
+  await waitForNoticeEnd(context, t('orders.cancelled'));
   await clickControl(context, t('common.back'));
   const unpaidOrder = await seedOrder(dependencies, owner, {
     items: [{ productId: 'family-pack', qty: 1 }],

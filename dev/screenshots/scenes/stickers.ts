@@ -7,6 +7,7 @@ import {
   openPreview,
   scrollToText,
   setConnected,
+  waitForNoticeEnd,
   waitForText,
   type SceneContext,
 } from '../scene';
@@ -15,14 +16,23 @@ async function presentQrCode({ page }: SceneContext, content: string): Promise<v
   await page.evaluate(`dastakPreview.device.camera.props.onRead(${JSON.stringify(content)})`);
 }
 
+async function captureWithoutCamera(context: SceneContext): Promise<void> {
+  const { page, t, capture } = context;
+  for (const [access, expectedText] of [
+    ['denied', t('stickers.allowCamera')],
+    ['blocked', t('stickers.openSettings')],
+    ['unavailable', t('stickers.cameraUnavailable')],
+  ] as const) {
+    await page.evaluate(`dastakPreview.device.camera.access = '${access}'`);
+    await clickControl(context, t('tags.linkSticker'));
+    await waitForText(context, expectedText);
+    await capture(`camera-${access}`);
+    await clickControl(context, t('common.back'));
+  }
+}
+
 async function captureTyping(context: SceneContext): Promise<void> {
   const { page, t, dependencies, capture } = context;
-  await page.evaluate(`dastakPreview.device.camera.access = 'blocked'`);
-  await clickControl(context, t('tags.linkSticker'));
-  await waitForText(context, t('stickers.cameraDeniedTitle'));
-  await capture('camera-denied');
-  await clickControl(context, t('common.back'));
-
   await page.evaluate(`dastakPreview.device.camera.access = 'granted'`);
   await clickControl(context, t('tags.linkSticker'));
   await clickControl(context, t('stickers.typeCode'));
@@ -57,16 +67,17 @@ async function captureScanning(context: SceneContext): Promise<void> {
 }
 
 export default async function captureStickers(context: SceneContext): Promise<void> {
-  const { page, t, language, dependencies, capture } = context;
+  const { t, language, dependencies, capture } = context;
   await openPreview(context, await seedOwner(dependencies, { language }));
   await waitForText(context, t('tags.emptyTitle'));
+  await captureWithoutCamera(context);
   await captureTyping(context);
   await captureScanning(context);
 
   await clickControl(context, t('stickers.link'));
   await clickControl(context, t('tags.share'));
   await waitForText(context, t('stickers.sharePdf'));
-  await page.getByText(t('stickers.linked')).last().waitFor({ state: 'hidden' });
+  await waitForNoticeEnd(context, t('stickers.linked'));
   await capture('share');
   await setConnected(context, false);
   await capture('share-offline');

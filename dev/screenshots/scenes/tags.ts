@@ -1,6 +1,14 @@
 import { DAY_MS, MINUTE_MS } from '@dastak/domain/durations';
+import { getTagCollection } from '../../../functions/src/tags/tags';
 import { getTimeBefore, seedOwner, seedScanEvent, seedTag } from '../../demo/seedOwner';
-import { clickControl, openPreview, setConnected, waitForText, type SceneContext } from '../scene';
+import {
+  clickControl,
+  openPreview,
+  scrollToText,
+  setConnected,
+  waitForText,
+  type SceneContext,
+} from '../scene';
 
 export default async function captureTags(context: SceneContext): Promise<void> {
   const { page, t, language, dependencies, capture } = context;
@@ -49,8 +57,15 @@ export default async function captureTags(context: SceneContext): Promise<void> 
   await capture('offline');
   await clickControl(context, suitcase.label);
   await capture('detail-offline');
-  await clickControl(context, t('common.back'));
   await setConnected(context, true);
+  await waitForText(context, t('tags.noScans'));
+  await scrollToText(context, t('tags.noScans'));
+  await capture('detail-no-scans');
+  await getTagCollection(dependencies, owner.ownerId).doc(suitcase.id).delete();
+  await waitForText(context, t('tags.deleted'));
+  await capture('detail-deleted');
+  await clickControl(context, t('common.close'));
+
   await clickControl(context, t('common.add'));
   await capture('add');
   await clickControl(context, t('tags.createETag'));

@@ -3,10 +3,12 @@ import { getDateAfter, seedVaultDemo } from '../../demo/seedVaultDemo';
 import { seedVaultDocument } from '../../demo/seedVaultDocument';
 import {
   clickControl,
+  clickExactButton,
   enterCode,
   enterLatestCode,
   openPreview,
   setConnected,
+  waitForNoticeEnd,
   waitForText,
   type SceneContext,
 } from '../scene';
@@ -20,11 +22,7 @@ const DOWNLOAD_URL = /downloadVaultDocument/;
 /** Waits until a notice has appeared and cleared. */
 async function waitForNotice(context: SceneContext, text: string): Promise<void> {
   await waitForText(context, text);
-  await context.page.getByText(text).waitFor({ state: 'detached' });
-}
-
-function clickOpen({ page, t }: SceneContext): Promise<void> {
-  return page.getByRole('button', { name: t('vault.open'), exact: true }).click();
+  await waitForNoticeEnd(context, text);
 }
 
 async function captureAddition(context: SceneContext): Promise<void> {
@@ -67,7 +65,7 @@ async function capturePhotoViewer(context: SceneContext, owner: SeededOwner): Pr
   await capture('delete-dialog');
   await clickControl(context, t('common.cancel'));
 
-  await clickOpen(context);
+  await clickExactButton(context, t('vault.open'));
   for (const remainingAttempts of [4, 3, 2, 1]) {
     await enterCode(context, '000000');
     await waitForText(context, t('errors.codeIncorrect', { remainingAttempts }));
@@ -98,7 +96,7 @@ async function capturePhotoViewer(context: SceneContext, owner: SeededOwner): Pr
 async function capturePdfViewer(context: SceneContext, owner: SeededOwner): Promise<void> {
   const { page, t, capture } = context;
   await clickControl(context, PDF_TITLE);
-  await clickOpen(context);
+  await clickExactButton(context, t('vault.open'));
   await enterLatestCode(context, owner);
   await page.getByLabel(t('vault.passwordLabel')).fill('1234');
   await clickControl(context, t('vault.openPdf'));
@@ -107,6 +105,11 @@ async function capturePdfViewer(context: SceneContext, owner: SeededOwner): Prom
   await page.getByLabel(t('vault.passwordLabel')).fill(PROTECTED_PDF_PASSWORD);
   await clickControl(context, t('vault.openPdf'));
   await capture('pdf');
+  await clickControl(context, t('common.back'));
+  await waitForText(context, t('vault.unlockedBody'));
+  await capture('detail-unlocked');
+  await setConnected(context, false);
+  await capture('detail-offline');
 }
 
 export default async function captureVault(context: SceneContext): Promise<void> {
