@@ -3,14 +3,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
+import { Panel } from '@/components/Card';
 import { FormTextField } from '@/components/FormTextField';
 import { ScreenFooter } from '@/components/ScreenFrame';
 import { ScrollContent } from '@/components/ScrollContent';
-import { SPACING } from '@/theme/theme';
 
 /** Not trimmed: a space can be part of a password. */
 const passwordSchema = z.object({ password: z.string().min(1, failWith('required')) });
@@ -39,12 +38,9 @@ export function PdfPasswordForm({
   return (
     <>
       <ScrollContent isForm>
-        <View style={styles.heading}>
-          <AppText role="heading" variant="headlineSmall">
-            {t('vault.passwordTitle')}
-          </AppText>
-          <AppText color="onSurfaceVariant">{t('vault.passwordBody')}</AppText>
-        </View>
+        <AppText role="heading" variant="headlineSmall">
+          {t('vault.passwordTitle')}
+        </AppText>
         <FormTextField
           control={control}
           name="password"
@@ -56,6 +52,11 @@ export function PdfPasswordForm({
           returnKeyType="go"
           onSubmitEditing={submitForm}
         />
+        <Panel>
+          <AppText variant="bodyMedium" color="onSurfaceVariant">
+            {t('vault.passwordBody')}
+          </AppText>
+        </Panel>
       </ScrollContent>
       <ScreenFooter isForm>
         <ActionButton label={t('vault.openPdf')} onPress={submitForm} />
@@ -63,5 +64,3 @@ export function PdfPasswordForm({
     </>
   );
 }
-
-const styles = StyleSheet.create({ heading: { gap: SPACING.sm } });
