@@ -89,6 +89,6 @@ export default async function captureAlerts(context: SceneContext): Promise<void
     .getByRole('button', { name: t('alerts.location') })
     .first()
     .click();
-  await waitForText(context, t('alerts.noMapApp', { coordinates: '28.56,77.1' }));
+  await waitForText(context, t('alerts.noMapApp', { coordinates: '28.56, 77.1' }));
   await capture('no-map-app');
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, type StyleProp, type ViewStyle } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
 import { useDependencies, useShowNotice } from '@/hooks/useAppContext';
+import { preventLineBreaks } from '@/locales/preventLineBreaks';
 
 /** Shows a few kilometres, which suits a location rounded to about one. */
 const ZOOM_LEVEL = 14;
@@ -25,11 +26,11 @@ export function LocationButton({ lat, lng, style }: LocationButtonProps): ReactE
   const { links } = useDependencies().device;
   const showNotice = useShowNotice();
   const label = t('alerts.location');
-  const coordinates = `${lat},${lng}`;
 
   function openMap(): void {
+    const coordinates = preventLineBreaks(`${lat}, ${lng}`);
     links
-      .open(buildMapUrl(coordinates, label))
+      .open(buildMapUrl(`${lat},${lng}`, label))
       .catch(() => showNotice({ tone: 'error', text: t('alerts.noMapApp', { coordinates }) }));
   }
 

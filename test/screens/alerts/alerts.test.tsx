@@ -63,7 +63,7 @@ describe('list', () => {
     const { device } = await openAlertsWith({ message: 'Here', lat: 12.97, lng: 77.59 });
     jest.spyOn(device.links, 'open').mockRejectedValue(new Error('No handler'));
     await press('Approx. location');
-    expect(await screen.findByText(/near 12.97,77.59/)).toBeOnTheScreen();
+    expect(await screen.findByText(/near 12.97, 77.59/)).toBeOnTheScreen();
   });
 });
 
