@@ -5,7 +5,7 @@ export const authTexts = defineTexts({
     headline: 'Be reachable.\nKeep your number.',
     tagline: 'One tag on your car, bag, pet or door lets anyone message or call you.',
     phoneLabel: 'Mobile number',
-    phoneHint: 'We will text you a 6-digit code.',
+    phoneHint: 'We will text you a 6-\u2060digit code.',
     promise: 'No ads. We never sell your data or show your number.',
     privacyLink: 'How we keep your data',
     sendCode: 'Send code',

@@ -1,3 +1,5 @@
+import { RESEND_DELAY_SEC } from '@dastak/domain/auth/oneTimeCode';
+import { SECOND_MS } from '@dastak/domain/durations';
 import { generatePhone } from '../../demo/seedOwner';
 import {
   clickControl,
@@ -26,6 +28,9 @@ export default async function captureSignIn(context: SceneContext): Promise<void
   await capture('code-incorrect');
   await enterCode(context, '417');
   await capture('code');
+  await page.clock.setSystemTime(Date.now() + RESEND_DELAY_SEC * SECOND_MS);
+  await page.getByRole('button', { name: t('common.resendCode'), exact: true }).waitFor();
+  await capture('code-resend');
 
   await setConnected(context, false);
   await waitForText(context, t('common.offline'));

@@ -66,6 +66,18 @@ async function captureScanning(context: SceneContext): Promise<void> {
   await capture('details');
 }
 
+async function captureCameraStart(context: SceneContext): Promise<void> {
+  const { page, t, language, dependencies, capture } = context;
+  await openPreview(context, await seedOwner(dependencies, { language }));
+  await waitForText(context, t('tags.emptyTitle'));
+  await page.evaluate(
+    'void (dastakPreview.device.scanner.requestCameraAccess = () => new Promise(() => {}))',
+  );
+  await clickControl(context, t('tags.linkSticker'));
+  await waitForText(context, t('stickers.startingCamera'));
+  await capture('camera-starting');
+}
+
 export default async function captureStickers(context: SceneContext): Promise<void> {
   const { t, language, dependencies, capture } = context;
   await openPreview(context, await seedOwner(dependencies, { language }));
@@ -84,4 +96,5 @@ export default async function captureStickers(context: SceneContext): Promise<vo
   await setConnected(context, true);
   await scrollToText(context, t('stickers.sizesTitle'));
   await capture('share-sizes');
+  await captureCameraStart(context);
 }
