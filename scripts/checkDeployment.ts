@@ -11,7 +11,7 @@ import { runCommand } from './runCommand';
 const DEPLOYED_FILE_NAMES = ['package.json', 'package-lock.json', 'index.cjs'];
 /** PDF, mail and shop code, by package directory or by the source path that esbuild notes in a chunk. */
 const UNRELATED_CODE =
-  /node_modules\/(pdfkit|nodemailer)\/|\/\/ (functions\/src\/(orders\/(?!createOrderFunctions)|operator\/)|domain\/src\/shop\/)/;
+  /node_modules\/(pdfkit|fontkit|nodemailer)\/|\/\/ (functions\/src\/(orders\/(?!createOrderFunctions)|operator\/)|domain\/src\/shop\/)/;
 
 interface ProbeResult {
   status: number;

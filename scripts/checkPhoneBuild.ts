@@ -70,7 +70,8 @@ async function buildBundle(platform: Platform, variant: 'debug' | 'release'): Pr
     `--platform=${platform}`,
     `--dev=${variant === 'debug'}`,
     `--entry-file=${variant === 'debug' ? 'dev/phone/index.ts' : 'index.js'}`,
-    // As in the native builds, which leave minification to Hermes.
+    // As in the native builds, which use no cache and leave minification to Hermes.
+    '--reset-cache',
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
