@@ -67,13 +67,18 @@ export function updateOrder(
   });
 }
 
+/** The payment of a paid order becomes a refund due. The caller checks the order's status. */
+export function buildCancelledFields(context: OrderContext, order: StoredOrder): OrderChanges {
+  return {
+    status: 'cancelled',
+    cancelledAt: getCurrentTimestamp(context),
+    refundDuePaise: order.refundDuePaise + (order.paidAt === null ? 0 : order.totalPaise),
+  };
+}
+
 /** Cancelling twice changes nothing. Throws `orderNotCancellable` once the order is shipped. */
 export function buildCancellation(context: OrderContext, order: StoredOrder): OrderChanges {
   if (order.status === 'cancelled') return {};
   if (!isCancellable(order)) throw new DomainError('orderNotCancellable', { status: order.status });
-  return {
-    status: 'cancelled',
-    cancelledAt: getCurrentTimestamp(context),
-    refundDuePaise: order.refundDuePaise + (order.status === 'paid' ? order.totalPaise : 0),
-  };
+  return buildCancelledFields(context, order);
 }

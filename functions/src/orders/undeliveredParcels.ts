@@ -1,6 +1,6 @@
 import type { StoredStickerStock } from '../stickers/stickerStock';
 import { assertShipped } from './fulfilment';
-import { getCurrentTimestamp, updateOrder, type OrderContext, type StoredOrder } from './orders';
+import { buildCancelledFields, updateOrder, type OrderContext, type StoredOrder } from './orders';
 import { queryOrderStock } from './stock';
 
 /** Cancels a shipped order, applies `stockChanges` to its stickers and makes its payment a refund due. */
@@ -20,11 +20,7 @@ function cancelShipment(
       }
       transaction.update(sticker.ref, stockChanges);
     }
-    return {
-      status: 'cancelled',
-      cancelledAt: getCurrentTimestamp(context),
-      refundDuePaise: order.refundDuePaise + (order.method === 'online' ? order.totalPaise : 0),
-    };
+    return buildCancelledFields(context, order);
   });
 }
 
