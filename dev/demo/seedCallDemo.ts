@@ -4,7 +4,7 @@ import type { EmergencyContact } from '@dastak/domain/calls/emergencyContact';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@dastak/domain/durations';
 import { maskPhoneNumber } from '@dastak/domain/phoneNumber';
 import type { Timestamp } from 'firebase-admin/firestore';
-import { getCallerReference } from '../../functions/src/calls/callers';
+import { buildCaller, getCallerReference } from '../../functions/src/calls/callers';
 import { computeCallerId } from '../../functions/src/calls/proxySessions';
 import { getContactCollection } from '../../functions/src/contacts/emergencyContacts';
 import type { Dependencies } from '../../functions/src/dependencies';
@@ -39,11 +39,10 @@ export async function seedCall(
 ): Promise<void> {
   const callerId = computeCallerId(dependencies, tag.ownerId, callerPhone);
   const maskedCaller = maskPhoneNumber(callerPhone);
+  const startedAt = overrides.startedAt ?? getTimeBefore(dependencies, 0);
   await getCallerReference(dependencies, { ownerId: tag.ownerId, callerId }).set({
-    numberHash: callerId,
-    maskedDisplay: maskedCaller,
+    ...buildCaller({ callerId, maskedCaller, startedAt }),
     blocked: overrides.outcome === 'blocked',
-    createdAt: overrides.startedAt ?? getTimeBefore(dependencies, 0),
   });
   await seedCallRecord(dependencies, tag, { callerId, maskedCaller, ...overrides });
 }

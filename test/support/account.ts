@@ -16,7 +16,8 @@ import {
 import { advanceOrder, seedOrder, seedProducts } from '../../dev/demo/seedShopDemo';
 import { seedVaultDocument } from '../../dev/demo/seedVaultDocument';
 import { getDeletionCollection } from '../../functions/src/account/accountDeletions';
-import { getCollection, getOwnerCollection } from '../../functions/src/platform/firestore';
+import { queryOrderStock } from '../../functions/src/orders/stock';
+import { getOwnerCollection } from '../../functions/src/platform/firestore';
 import { buildCleanup, getCleanupReference } from '../../functions/src/vault/fileCleanups';
 import { createCallHelpers } from './callHelpers';
 import type { TestServer } from './createTestServer';
@@ -28,7 +29,7 @@ async function buySticker(server: TestServer, owner: SeededOwner) {
   let order = await seedOrder(dependencies, owner);
   while (order.status !== 'delivered') order = await advanceOrder(dependencies, order);
 
-  const stock = getCollection(dependencies, 'stickerStock').where('orderId', '==', order.id);
+  const stock = queryOrderStock(dependencies, order.id);
   const stickerCode = (await stock.get()).docs[0]!.id;
   await server.call(
     claimStickerContract,

@@ -5,7 +5,7 @@ import { claimStickerContract } from '@dastak/domain/stickers/contracts';
 import { seedOwner, type SeededOwner } from '../../dev/demo/seedOwner';
 import { advanceOrder, seedOrder, seedProducts } from '../../dev/demo/seedShopDemo';
 import { getOrderCollection } from '../../functions/src/orders/orders';
-import { getStockCollection } from '../../functions/src/orders/stock';
+import { queryOrderStock } from '../../functions/src/orders/stock';
 import type { TestServer } from './createTestServer';
 
 /** Loads the demo products before the file's tests. Call it once, after `createTestServer`. */
@@ -36,8 +36,7 @@ export function createShopFixtures(server: TestServer) {
   }
 
   async function readShippedCode(orderId: string) {
-    return (await getStockCollection(dependencies).where('orderId', '==', orderId).get()).docs[0]!
-      .id;
+    return (await queryOrderStock(dependencies, orderId).get()).docs[0]!.id;
   }
 
   function claimSticker(owner: SeededOwner, tagCode: string) {

@@ -10,7 +10,7 @@ import { Router } from 'express';
 import type { Dependencies } from '../../../functions/src/dependencies';
 import { findOrder, listOrders } from '../../../functions/src/orders/orderQueries';
 import { getOrderCollection, type OrderWithId } from '../../../functions/src/orders/orders';
-import { getStockCollection } from '../../../functions/src/orders/stock';
+import { queryOrderStock } from '../../../functions/src/orders/stock';
 import { advanceOrder, payOrder } from '../../demo/seedShopDemo';
 import { renderPaymentPage } from './renderPaymentPage';
 
@@ -38,7 +38,7 @@ async function describeOrder(
   dependencies: Dependencies,
   order: OrderWithId,
 ): Promise<ConsoleOrder> {
-  const stock = await getStockCollection(dependencies).where('orderId', '==', order.id).get();
+  const stock = await queryOrderStock(dependencies, order.id).get();
   return {
     id: order.id,
     orderNumber: formatOrderNumber(order.orderNumber),
